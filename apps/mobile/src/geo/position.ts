@@ -1,0 +1,16 @@
+export type Position = { lat: number; lng: number };
+
+export const PARIS_CENTER: Position = { lat: 48.8606, lng: 2.3422 };
+
+const EARTH_RADIUS_METERS = 6_371_000;
+const RADIANS_PER_DEGREE = Math.PI / 180;
+
+/** Returns the great-circle (haversine) distance. */
+export function computeDistanceMeters(origin: Position, destination: Position): number {
+  const latSine = Math.sin(((destination.lat - origin.lat) * RADIANS_PER_DEGREE) / 2);
+  const lngSine = Math.sin(((destination.lng - origin.lng) * RADIANS_PER_DEGREE) / 2);
+  const cosineProduct =
+    Math.cos(origin.lat * RADIANS_PER_DEGREE) * Math.cos(destination.lat * RADIANS_PER_DEGREE);
+  const haversine = latSine * latSine + cosineProduct * lngSine * lngSine;
+  return 2 * EARTH_RADIUS_METERS * Math.asin(Math.sqrt(haversine));
+}
