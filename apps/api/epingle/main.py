@@ -1,0 +1,67 @@
+"""The application factory."""
+
+from collections.abc import AsyncIterator
+from contextlib import asynccontextmanager
+
+from fastapi import FastAPI
+from sqlalchemy.ext.asyncio import async_sessionmaker
+from starlette.middleware.body_limit import RequestBodyLimitMiddleware
+
+from epingle.auth.pages import router as auth_pages_router
+from epingle.auth.router import router as auth_router
+from epingle.clock import Clock, SystemClock
+from epingle.context import AppContext
+from epingle.database import create_database_engine
+from epingle.error_handlers import register_error_handlers
+from epingle.errors import ErrorResponse
+from epingle.health import router as health_router
+from epingle.jobs import run_scheduler
+from epingle.mail.mailer import Mailer
+from epingle.mail.smtp_mailer import SmtpMailer
+from epingle.settings import Settings
+from epingle.users.router import router as users_router
+
+MAX_JSON_BODY_BYTES = 256 * 1024
+
+ROUTERS = (
+    auth_pages_router,
+    auth_router,
+    health_router,
+    users_router,
+)
+
+
+@asynccontextmanager
+async def lifespan(app: FastAPI) -> AsyncIterator[None]:
+    context: AppContext = app.state.context
+    async with run_scheduler(context):
+        yield
+    await context.engine.dispose()
+
+
+def create_app(
+    settings: Settings | None = None, *, mailer: Mailer | None = None, clock: Clock | None = None
+) -> FastAPI:
+    settings = settings or Settings()
+    engine = create_database_engine(settings.database_url)
+    app = FastAPI(
+        title="Épingle API",
+        version="1.0.0",
+        lifespan=lifespan,
+        docs_url=None,
+        redoc_url=None,
+        responses={"4XX": {"model": ErrorResponse}, "5XX": {"model": ErrorResponse}},
+        generate_unique_id_function=lambda route: route.name,
+    )
+    app.state.context = AppContext(
+        settings=settings,
+        engine=engine,
+        session_factory=async_sessionmaker(engine, expire_on_commit=False),
+        mailer=mailer or SmtpMailer(settings),
+        clock=clock or SystemClock(),
+    )
+    app.add_middleware(RequestBodyLimitMiddleware, max_body_size=MAX_JSON_BODY_BYTES)
+    register_error_handlers(app)
+    for router in ROUTERS:
+        app.include_router(router)
+    return app
