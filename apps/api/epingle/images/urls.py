@@ -1,0 +1,7 @@
+"""URLs of stored images, as paths relative to the API's origin."""
+
+MEDIA_PATH = "/media"
+
+
+def get_thumbnail_url(image_url: str) -> str:
+    return f"{image_url.removesuffix('.webp')}-thumbnail.webp"
