@@ -9,15 +9,21 @@ from starlette.middleware.body_limit import RequestBodyLimitMiddleware
 
 from epingle.auth.pages import router as auth_pages_router
 from epingle.auth.router import router as auth_router
+from epingle.bookmarks.router import router as bookmarks_router
+from epingle.catalog.cache import CatalogCache
+from epingle.catalog.revision_poller import RevisionPoller
+from epingle.catalog.router import router as catalog_router
 from epingle.clock import Clock, SystemClock
 from epingle.context import AppContext
 from epingle.database import create_database_engine
 from epingle.error_handlers import register_error_handlers
 from epingle.errors import ErrorResponse
+from epingle.events.router import router as events_router
 from epingle.health import router as health_router
 from epingle.jobs import run_scheduler
 from epingle.mail.mailer import Mailer
 from epingle.mail.smtp_mailer import SmtpMailer
+from epingle.realtime.router import router as realtime_router
 from epingle.settings import Settings
 from epingle.users.router import router as users_router
 
@@ -26,7 +32,11 @@ MAX_JSON_BODY_BYTES = 256 * 1024
 ROUTERS = (
     auth_pages_router,
     auth_router,
+    bookmarks_router,
+    catalog_router,
+    events_router,
     health_router,
+    realtime_router,
     users_router,
 )
 
@@ -34,7 +44,7 @@ ROUTERS = (
 @asynccontextmanager
 async def lifespan(app: FastAPI) -> AsyncIterator[None]:
     context: AppContext = app.state.context
-    async with run_scheduler(context):
+    async with run_scheduler(context), app.state.revision_poller.run_in_background():
         yield
     await context.engine.dispose()
 
@@ -60,6 +70,8 @@ def create_app(
         mailer=mailer or SmtpMailer(settings),
         clock=clock or SystemClock(),
     )
+    app.state.revision_poller = RevisionPoller(engine)
+    app.state.catalog_cache = CatalogCache(engine, app.state.revision_poller)
     app.add_middleware(RequestBodyLimitMiddleware, max_body_size=MAX_JSON_BODY_BYTES)
     register_error_handlers(app)
     for router in ROUTERS:

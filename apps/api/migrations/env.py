@@ -3,8 +3,6 @@
 from alembic import context
 from sqlalchemy import NullPool, create_engine
 
-import epingle.bookmarks.models
-import epingle.events.models
 import epingle.main  # noqa: F401 (imports every model into Base.metadata)
 from epingle.database import Base, parse_database_url
 from epingle.settings import DatabaseSettings

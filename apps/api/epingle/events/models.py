@@ -57,8 +57,15 @@ class Event(Base):
     description_fr: Mapped[str | None]
     status: Mapped[EventStatus] = mapped_column(Text)
     updated_at: Mapped[datetime]
-    # The catalog revision of the event's last public change; 0 for a draft.
+
+    # `record_public_change` maintains the next five columns; a draft keeps their defaults.
+    # The catalog revision of the event's last public change.
     revision: Mapped[int] = mapped_column(BigInteger, default=0, index=True)
+    # Identifies the public content. It is random because revisions repeat after a restore.
+    cache_key: Mapped[UUID] = mapped_column(default=uuid4)
+    search_text: Mapped[str] = mapped_column(default="")
+    normalized_category: Mapped[str] = mapped_column(default="")
+    normalized_perks: Mapped[list[str]] = mapped_column(default=list)
 
     brand: Mapped[Brand] = relationship(lazy="raise")
     sessions: Mapped[list["EventSession"]] = relationship(

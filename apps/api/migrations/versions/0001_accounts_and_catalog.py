@@ -91,6 +91,10 @@ def upgrade() -> None:
         sa.Column("status", sa.Text(), nullable=False),
         sa.Column("updated_at", sa.DateTime(timezone=True), nullable=False),
         sa.Column("revision", sa.BigInteger(), nullable=False),
+        sa.Column("cache_key", sa.Uuid(), nullable=False),
+        sa.Column("search_text", sa.Text(), nullable=False),
+        sa.Column("normalized_category", sa.Text(), nullable=False),
+        sa.Column("normalized_perks", postgresql.ARRAY(sa.Text()), nullable=False),
         sa.CheckConstraint(
             "entry IN ('open', 'rsvp', 'invitation', 'ticket')",
             name=op.f("ck_events_entry_is_valid"),
