@@ -7,6 +7,7 @@ from datetime import UTC, datetime
 
 from apscheduler.schedulers.asyncio import AsyncIOScheduler
 from apscheduler.triggers.base import BaseTrigger
+from apscheduler.triggers.cron import CronTrigger
 from apscheduler.triggers.interval import IntervalTrigger
 from sqlalchemy import func, select
 from sqlalchemy.exc import OperationalError
@@ -15,6 +16,7 @@ from epingle.auth.service import delete_old_sign_in_links
 from epingle.clock import PARIS_TIME_ZONE
 from epingle.context import AppContext
 from epingle.database import compute_advisory_lock_key
+from epingle.events.editor_service import end_past_events
 
 logger = logging.getLogger(__name__)
 
@@ -22,6 +24,7 @@ Job = Callable[[AppContext], Awaitable[None]]
 
 TRIGGERS_BY_JOB: dict[Job, BaseTrigger] = {
     delete_old_sign_in_links: IntervalTrigger(minutes=10),
+    end_past_events: CronTrigger(hour=4, timezone=PARIS_TIME_ZONE),
 }
 
 

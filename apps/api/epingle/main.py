@@ -18,8 +18,11 @@ from epingle.context import AppContext
 from epingle.database import create_database_engine
 from epingle.error_handlers import register_error_handlers
 from epingle.errors import ErrorResponse
+from epingle.events.editor_brand_router import router as editor_brands_router
+from epingle.events.editor_router import router as editor_events_router
 from epingle.events.router import router as events_router
 from epingle.health import router as health_router
+from epingle.images.router import router as images_router
 from epingle.jobs import run_scheduler
 from epingle.mail.mailer import Mailer
 from epingle.mail.smtp_mailer import SmtpMailer
@@ -34,8 +37,11 @@ ROUTERS = (
     auth_router,
     bookmarks_router,
     catalog_router,
+    editor_brands_router,
+    editor_events_router,
     events_router,
     health_router,
+    images_router,
     realtime_router,
     users_router,
 )

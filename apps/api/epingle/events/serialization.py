@@ -27,14 +27,18 @@ async def open_snapshot(engine: AsyncEngine) -> AsyncIterator[AsyncConnection]:
         yield await connection.execution_options(isolation_level="REPEATABLE READ")
 
 
-def serialize_event(event: Event) -> bytes:
-    """`PublicEvent` takes its fields from the attributes of the same name, and ignores the rest."""
+def get_event_fields(event: Event) -> dict[str, object]:
+    """A response model takes its fields from the keys of the same name, and ignores the rest."""
     computed_fields = {
         "title": LocalizedText(en=event.title_en, fr=event.title_fr),
         "description": LocalizedText(en=event.description_en, fr=event.description_fr),
         "poster_thumbnail_url": event.poster_url and get_thumbnail_url(event.poster_url),
     }
-    return PublicEvent.model_validate(vars(event) | computed_fields).model_dump_json().encode()
+    return vars(event) | computed_fields
+
+
+def serialize_event(event: Event) -> bytes:
+    return PublicEvent.model_validate(get_event_fields(event)).model_dump_json().encode()
 
 
 async def load_events_json(
