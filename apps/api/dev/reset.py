@@ -6,7 +6,7 @@ from epingle.context import AppContext
 from epingle.database import Base
 from epingle.events.revision import record_public_change
 
-PRESERVED_TABLE_NAMES = {"catalog_revision"}
+PRESERVED_TABLE_NAMES = {"address_entries", "catalog_revision"}
 
 
 async def delete_all_rows(context: AppContext) -> None:

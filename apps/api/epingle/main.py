@@ -7,6 +7,7 @@ from fastapi import FastAPI
 from sqlalchemy.ext.asyncio import async_sessionmaker
 from starlette.middleware.body_limit import RequestBodyLimitMiddleware
 
+from epingle.addresses.router import router as addresses_router
 from epingle.auth.pages import router as auth_pages_router
 from epingle.auth.router import router as auth_router
 from epingle.bookmarks.router import router as bookmarks_router
@@ -33,6 +34,7 @@ from epingle.users.router import router as users_router
 MAX_JSON_BODY_BYTES = 256 * 1024
 
 ROUTERS = (
+    addresses_router,
     auth_pages_router,
     auth_router,
     bookmarks_router,
