@@ -17,14 +17,23 @@ from epingle.clock import PARIS_TIME_ZONE
 from epingle.context import AppContext
 from epingle.database import compute_advisory_lock_key
 from epingle.events.editor_service import end_past_events
+from epingle.optins.cleanup import clean_up_stopped_opt_ins
+from epingle.optins.delivery import (
+    DELIVERY_INTERVAL_SECONDS,
+    deliver_brand_updates,
+    deliver_transactional_messages,
+)
 
 logger = logging.getLogger(__name__)
 
 Job = Callable[[AppContext], Awaitable[None]]
 
 TRIGGERS_BY_JOB: dict[Job, BaseTrigger] = {
+    clean_up_stopped_opt_ins: IntervalTrigger(seconds=30),
     delete_old_sign_in_links: IntervalTrigger(minutes=10),
     end_past_events: CronTrigger(hour=4, timezone=PARIS_TIME_ZONE),
+    deliver_brand_updates: IntervalTrigger(seconds=DELIVERY_INTERVAL_SECONDS),
+    deliver_transactional_messages: IntervalTrigger(seconds=DELIVERY_INTERVAL_SECONDS),
 }
 
 

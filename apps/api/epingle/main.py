@@ -7,6 +7,7 @@ from fastapi import FastAPI
 from sqlalchemy.ext.asyncio import async_sessionmaker
 from starlette.middleware.body_limit import RequestBodyLimitMiddleware
 
+from epingle.access_log import install_access_log_filter
 from epingle.addresses.router import router as addresses_router
 from epingle.auth.pages import router as auth_pages_router
 from epingle.auth.router import router as auth_router
@@ -27,6 +28,9 @@ from epingle.images.router import router as images_router
 from epingle.jobs import run_scheduler
 from epingle.mail.mailer import Mailer
 from epingle.mail.smtp_mailer import SmtpMailer
+from epingle.optins.editor_router import router as brand_updates_router
+from epingle.optins.pages import router as stop_pages_router
+from epingle.optins.router import router as opt_ins_router
 from epingle.realtime.router import router as realtime_router
 from epingle.settings import Settings
 from epingle.users.router import router as users_router
@@ -38,13 +42,16 @@ ROUTERS = (
     auth_pages_router,
     auth_router,
     bookmarks_router,
+    brand_updates_router,
     catalog_router,
     editor_brands_router,
     editor_events_router,
     events_router,
     health_router,
     images_router,
+    opt_ins_router,
     realtime_router,
+    stop_pages_router,
     users_router,
 )
 
@@ -82,6 +89,7 @@ def create_app(
     app.state.catalog_cache = CatalogCache(engine, app.state.revision_poller)
     app.add_middleware(RequestBodyLimitMiddleware, max_body_size=MAX_JSON_BODY_BYTES)
     register_error_handlers(app)
+    install_access_log_filter()
     for router in ROUTERS:
         app.include_router(router)
     return app

@@ -1,32 +1,72 @@
 """The production `Mailer`."""
 
 import asyncio
-from email import policy
-from email.message import EmailMessage
-from email.utils import formatdate, make_msgid, parseaddr
+from collections.abc import AsyncIterator
+from contextlib import asynccontextmanager, suppress
+from dataclasses import dataclass
 
 import aiosmtplib
 
 from epingle.mail.mailer import MailDeliveryError, OutgoingEmail
+from epingle.mail.mime import encode_mime_message
 from epingle.settings import Settings
 
-# Shorter than the app's request timeout (15 s), so that the app receives the 503.
+# Their sum is shorter than the app's request timeout (15 s), so that the app receives the 503.
 SEND_TIMEOUT_SECONDS = 10
+QUIT_TIMEOUT_SECONDS = 1
 FIRST_PERMANENT_FAILURE_CODE = 500
+AUTHENTICATION_REQUIRED_CODE = 530
+POLICY_STATUS_PREFIX = "5.7."
 
 
-def build_mime_message(email: OutgoingEmail, sender: str) -> EmailMessage:
-    message = EmailMessage(policy.SMTP)
-    message["From"] = sender
-    message["To"] = email.recipient
-    message["Subject"] = " ".join(email.subject.splitlines())
-    message["Date"] = formatdate(usegmt=True)
-    message["Message-ID"] = make_msgid(domain=parseaddr(sender)[1].rpartition("@")[2])
-    for name, value in email.headers.items():
-        message[name] = value
-    message.set_content(email.text, cte="quoted-printable")
-    message.add_alternative(email.html, subtype="html", cte="quoted-printable")
-    return message
+def is_address_invalid(reply: aiosmtplib.SMTPRecipientRefused) -> bool:
+    """Exclude replies such as "relay access denied", which are about this server's settings."""
+    return (
+        reply.code >= FIRST_PERMANENT_FAILURE_CODE
+        and reply.code != AUTHENTICATION_REQUIRED_CODE
+        and not reply.message.startswith(POLICY_STATUS_PREFIX)
+    )
+
+
+def convert_smtp_error(error: Exception) -> MailDeliveryError:
+    """Classify `error` and omit its text, because SMTP replies quote the recipient."""
+    if isinstance(error, aiosmtplib.SMTPRecipientsRefused):
+        reply = error.recipients[0]
+        return MailDeliveryError(
+            f"SMTP server refused the recipient with code {reply.code}",
+            "permanent" if is_address_invalid(reply) else "deferred",
+        )
+    if isinstance(error, aiosmtplib.SMTPDataError):
+        return MailDeliveryError(f"SMTP server refused the data with code {error.code}", "deferred")
+    return MailDeliveryError(f"SMTP delivery failed: {type(error).__name__}")
+
+
+@dataclass(frozen=True)
+class SmtpConnection:
+    client: aiosmtplib.SMTP
+    mail_from: str
+    timeout_seconds: float
+
+    async def send_email(self, email: OutgoingEmail) -> None:
+        try:
+            async with asyncio.timeout(self.timeout_seconds):
+                if not self.client.is_connected:
+                    await self.client.connect()
+                await self.transmit_email(email)
+        except (aiosmtplib.SMTPException, OSError, ValueError) as error:
+            raise convert_smtp_error(error) from None
+
+    async def transmit_email(self, email: OutgoingEmail) -> None:
+        content = encode_mime_message(email, self.mail_from)
+        options = [] if email.recipient.isascii() else ["SMTPUTF8"]
+        try:
+            await self.client.sendmail(
+                self.mail_from, email.recipient, content, mail_options=options
+            )
+        except aiosmtplib.SMTPNotSupported:
+            raise MailDeliveryError(
+                "SMTP server lacks SMTPUTF8, which a non-ASCII recipient requires", "permanent"
+            ) from None
 
 
 class SmtpMailer:
@@ -34,26 +74,26 @@ class SmtpMailer:
         self.settings = settings
         self.timeout_seconds = timeout_seconds
 
-    async def send_email(self, email: OutgoingEmail) -> None:
+    @asynccontextmanager
+    async def open_connection(self) -> AsyncIterator[SmtpConnection]:
         settings = self.settings
         password = settings.smtp_password
+        client = aiosmtplib.SMTP(
+            hostname=settings.smtp_host,
+            port=settings.smtp_port,
+            username=settings.smtp_username,
+            password=password.get_secret_value() if password else None,
+            use_tls=settings.smtp_security == "tls",
+            start_tls=settings.smtp_security == "starttls",
+        )
         try:
-            async with asyncio.timeout(self.timeout_seconds):
-                await aiosmtplib.send(
-                    build_mime_message(email, settings.mail_from),
-                    hostname=settings.smtp_host,
-                    port=settings.smtp_port,
-                    username=settings.smtp_username,
-                    password=password.get_secret_value() if password else None,
-                    use_tls=settings.smtp_security == "tls",
-                    start_tls=settings.smtp_security == "starttls",
-                )
-        # `from None`: SMTP replies quote the recipient, which must stay out of logs.
-        except aiosmtplib.SMTPRecipientsRefused as error:
-            code = error.recipients[0].code
-            raise MailDeliveryError(
-                f"SMTP server refused the recipient with code {code}",
-                is_permanent=code >= FIRST_PERMANENT_FAILURE_CODE,
-            ) from None
-        except (aiosmtplib.SMTPException, OSError) as error:
-            raise MailDeliveryError(f"SMTP delivery failed: {type(error).__name__}") from None
+            yield SmtpConnection(client, settings.mail_from, self.timeout_seconds)
+            # The server has accepted the messages, so a failed QUIT is not a delivery failure.
+            with suppress(aiosmtplib.SMTPException, OSError):
+                await client.quit(timeout=QUIT_TIMEOUT_SECONDS)
+        finally:
+            client.close()
+
+    async def send_email(self, email: OutgoingEmail) -> None:
+        async with self.open_connection() as connection:
+            await connection.send_email(email)

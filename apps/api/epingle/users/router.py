@@ -2,7 +2,7 @@ from fastapi import APIRouter
 
 from epingle.auth.dependencies import CurrentUser
 from epingle.auth.schemas import UserResponse
-from epingle.context import DbSession
+from epingle.context import Context, DbSession
 from epingle.users.schemas import UserUpdateRequest
 from epingle.users.service import delete_user, update_user
 
@@ -21,5 +21,5 @@ async def update_account(body: UserUpdateRequest, user: CurrentUser) -> UserResp
 
 
 @router.delete("", status_code=204)
-async def delete_account(user: CurrentUser, db_session: DbSession) -> None:
-    await delete_user(db_session, user)
+async def delete_account(user: CurrentUser, context: Context, db_session: DbSession) -> None:
+    await delete_user(db_session, user, context.clock.now())

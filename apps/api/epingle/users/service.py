@@ -7,6 +7,7 @@ from sqlalchemy.dialects.postgresql import insert
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from epingle.auth.models import SignInLink, User
+from epingle.optins.service import stop_all_user_opt_ins
 from epingle.users.schemas import UserUpdateRequest
 
 
@@ -17,8 +18,9 @@ def update_user(user: User, changes: UserUpdateRequest) -> None:
         user.language = changes.language
 
 
-async def delete_user(db_session: AsyncSession, user: User) -> None:
-    """Delete `user` and their sign-in links. Bookmarks follow by foreign key."""
+async def delete_user(db_session: AsyncSession, user: User, now: datetime) -> None:
+    """Stop the user's opt-ins, then delete the user, their sign-in links and their bookmarks."""
+    await stop_all_user_opt_ins(db_session, user, now)
     await db_session.execute(delete(SignInLink).where(SignInLink.email == user.email))
     await db_session.execute(delete(User).where(User.id == user.id))
 
