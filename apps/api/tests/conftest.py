@@ -7,6 +7,8 @@ from dev.fake_clock import FakeClock
 from dev.fake_mailer import FakeMailer
 from dev.reset import delete_all_rows
 from dev.settings import create_dev_settings
+from dev.smtp_server import run_smtp_server
+from epingle.mail.smtp_mailer import SmtpMailer
 from epingle.main import create_app
 from tests.factories import REFERENCE_TIME, create_auth_headers, create_user
 
@@ -33,6 +35,17 @@ def settings(database_url, tmp_path):
 @pytest.fixture
 def mailer():
     return FakeMailer()
+
+
+@pytest.fixture
+async def smtp_server():
+    async with run_smtp_server() as server:
+        yield server
+
+
+@pytest.fixture
+def smtp_mailer(settings, smtp_server):
+    return SmtpMailer(settings.model_copy(update={"smtp_port": smtp_server.port}))
 
 
 @pytest.fixture

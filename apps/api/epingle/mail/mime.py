@@ -23,7 +23,7 @@ BODY_CHARSET.body_encoding = charset.QP
 def encode_subject(subject: str) -> str:
     line = " ".join(subject.splitlines())
     is_literal = line.isascii() and line.isprintable() and "=?" not in line
-    return Header(line, "us-ascii" if is_literal else "utf-8", header_name="Subject").encode()
+    return line if is_literal else Header(line, "utf-8", header_name="Subject").encode()
 
 
 def encode_mime_message(email: OutgoingEmail, mail_from: str) -> bytes:

@@ -4,10 +4,11 @@ from uuid import UUID, uuid4
 
 from pydantic import Field
 
+from epingle.brands.editor_schemas import BrandSampleMessage
 from epingle.brands.schemas import PublicBrand
 from epingle.language import Language
 from epingle.optins.models import OptInStatus
-from epingle.schemas import MULTILINE, SINGLE_LINE, ApiModel
+from epingle.schemas import SINGLE_LINE, ApiModel
 
 SharedFieldName = Literal["email", "firstName", "language"]
 MessageKind = Annotated[str, Field(min_length=1, max_length=200), SINGLE_LINE]
@@ -68,11 +69,8 @@ class RecipientCountResponse(ApiModel):
     recipient_count: int
 
 
-class MessageTemplate(ApiModel):
-    """`subject` and `body` may contain the placeholder `{firstName}`."""
-
-    subject: Annotated[str, Field(min_length=1, max_length=200), SINGLE_LINE]
-    body: Annotated[str, Field(min_length=1, max_length=5000), MULTILINE]
+class MessageTemplate(BrandSampleMessage):
+    """An update's text. `subject` and `body` may contain the placeholder `{firstName}`."""
 
 
 class BrandMessageRequest(MessageTemplate):

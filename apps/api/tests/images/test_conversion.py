@@ -31,7 +31,8 @@ def test_exif_orientation_is_applied():
 
 @pytest.mark.parametrize("image_format", ["JPEG", "PNG", "WEBP"])
 @pytest.mark.parametrize(
-    "profile", [ImageCms.ImageCmsProfile(ImageCms.createProfile("sRGB")).tobytes(), b"damaged"],
+    "profile",
+    [ImageCms.ImageCmsProfile(ImageCms.createProfile("sRGB")).tobytes(), b"damaged"],
     ids=["valid_profile", "damaged_profile"],
 )
 def test_metadata_is_removed(image_format, profile):
