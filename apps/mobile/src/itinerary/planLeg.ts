@@ -63,7 +63,7 @@ function findStandardRoute({ walkRoute, boardOptions, alightOptions }: LegOption
     boardOptions.slice(0, 1),
     alightOptions.slice(0, 1),
     STANDARD_MAX_CHANGES,
-    Number.POSITIVE_INFINITY,
+    Infinity,
   );
   return journey ? buildMetroRoute(journey) : { ...walkRoute, isFallback: true };
 }

@@ -1,4 +1,3 @@
-import { computeDistanceMeters } from "@/geo/position";
 import type { NearbyStation } from "./findNearestStations";
 import type { MetroStation } from "./network";
 import { buildSegment, getConnections, type Segment } from "./segments";
@@ -14,6 +13,30 @@ export type Journey = {
 
 type Path = { minutes: number; changeStations: MetroStation[] };
 
+type StationPair = {
+  board: NearbyStation;
+  alight: NearbyStation;
+  walkingMinutes: number;
+  /** The time of the journey if one train links the two stations. */
+  minMinutes: number;
+};
+
+function listStationPairs(
+  boardOptions: NearbyStation[],
+  alightOptions: NearbyStation[],
+): StationPair[] {
+  const pairs: StationPair[] = [];
+  for (const board of boardOptions) {
+    for (const alight of alightOptions) {
+      if (board.station === alight.station) continue;
+      const walkingMinutes = computeWalkingMinutes(board.distanceMeters + alight.distanceMeters);
+      const minMinutes = walkingMinutes + computeRidingMinutes(board.station, alight.station);
+      pairs.push({ board, alight, walkingMinutes, minMinutes });
+    }
+  }
+  return pairs;
+}
+
 /**
  * Returns the quickest path of at most `maxChanges` and `maxMinutes`, by branch and bound. A ride
  * costs its straight-line distance, so the straight line to `target` bounds every path from below.
@@ -24,7 +47,7 @@ function findPath(
   maxChanges: number,
   maxMinutes: number,
 ): Path | null {
-  const directMinutes = computeRidingMinutes(computeDistanceMeters(source, target));
+  const directMinutes = computeRidingMinutes(source, target);
   if (directMinutes > maxMinutes) return null;
   const { destinations } = getConnections(source);
   if (destinations.has(target)) return { minutes: directMinutes, changeStations: [] };
@@ -35,7 +58,7 @@ function findPath(
   let limitMinutes = maxMinutes;
   for (const station of destinations) {
     if (maxChanges === 1 && !origins.has(station)) continue;
-    const minutes = computeRidingMinutes(computeDistanceMeters(source, station)) + CHANGE_MINUTES;
+    const minutes = computeRidingMinutes(source, station) + CHANGE_MINUTES;
     const rest = findPath(station, target, maxChanges - 1, limitMinutes - minutes);
     if (!rest) continue;
     limitMinutes = minutes + rest.minutes;
@@ -54,20 +77,18 @@ export function findJourney(
   maxChanges: number,
   maxMinutes: number,
 ): Journey | null {
+  const pairs = listStationPairs(boardOptions, alightOptions);
   let best: { board: NearbyStation; alight: NearbyStation; path: Path } | null = null;
   let limitMinutes = maxMinutes;
   // Iterative deepening: journeys with few changes are cheap to find, and tighten the bound.
   for (let changeCount = 0; changeCount <= maxChanges; changeCount++) {
-    for (const board of boardOptions) {
-      for (const alight of alightOptions) {
-        if (board.station === alight.station) continue;
-        const walkingMinutes = computeWalkingMinutes(board.distanceMeters + alight.distanceMeters);
-        const pathLimitMinutes = limitMinutes - walkingMinutes;
-        const path = findPath(board.station, alight.station, changeCount, pathLimitMinutes);
-        if (!path) continue;
-        limitMinutes = walkingMinutes + path.minutes;
-        best = { board, alight, path };
-      }
+    for (const { board, alight, walkingMinutes, minMinutes } of pairs) {
+      if (minMinutes + changeCount * CHANGE_MINUTES > limitMinutes) continue;
+      const pathLimitMinutes = limitMinutes - walkingMinutes;
+      const path = findPath(board.station, alight.station, changeCount, pathLimitMinutes);
+      if (!path) continue;
+      limitMinutes = walkingMinutes + path.minutes;
+      best = { board, alight, path };
     }
   }
   if (!best) return null;

@@ -8,17 +8,18 @@ export function findNearestStations(position: Position, count: number): NearbySt
   // Ranking on a local flat projection needs no trigonometry per station.
   const lngScale = Math.cos((position.lat * Math.PI) / 180);
   const nearest: { station: MetroStation; squaredDistance: number }[] = [];
-  let maxSquaredDistance = Number.POSITIVE_INFINITY;
+  let maxSquaredDistance = Infinity;
   for (const station of METRO_STATIONS) {
     const x = (station.lng - position.lng) * lngScale;
     const y = station.lat - position.lat;
     const squaredDistance = x * x + y * y;
     if (squaredDistance >= maxSquaredDistance) continue;
-    nearest.push({ station, squaredDistance });
-    nearest.sort((left, right) => left.squaredDistance - right.squaredDistance).splice(count);
+    let index = 0;
+    while ((nearest[index]?.squaredDistance ?? Infinity) <= squaredDistance) index++;
+    nearest.splice(index, 0, { station, squaredDistance });
     maxSquaredDistance = nearest[count - 1]?.squaredDistance ?? maxSquaredDistance;
   }
-  return nearest.map(({ station }) => ({
+  return nearest.slice(0, count).map(({ station }) => ({
     station,
     distanceMeters: computeDistanceMeters(position, station),
   }));

@@ -1,3 +1,5 @@
+import { computeDistanceMeters, type Position } from "@/geo/position";
+
 /** The ratio of the distance along streets to the straight-line distance. */
 export const STREET_DETOUR_FACTOR = 1.3;
 export const CHANGE_MINUTES = 5;
@@ -11,7 +13,7 @@ export function computeWalkingMinutes(distanceMeters: number): number {
   return (distanceMeters * STREET_DETOUR_FACTOR) / WALKING_METERS_PER_MINUTE;
 }
 
-/** Returns the unrounded time on one train between two stations `distanceMeters` apart. */
-export function computeRidingMinutes(distanceMeters: number): number {
-  return distanceMeters / RIDING_METERS_PER_MINUTE;
+/** Returns the unrounded time on one train, from the straight line between its two stations. */
+export function computeRidingMinutes(boardStation: Position, alightStation: Position): number {
+  return computeDistanceMeters(boardStation, alightStation) / RIDING_METERS_PER_MINUTE;
 }
