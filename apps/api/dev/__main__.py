@@ -20,6 +20,7 @@ from dev.database import (
 from dev.fake_clock import FakeClock
 from dev.fake_mailer import FakeMailer
 from dev.routes import create_dev_router
+from dev.sample_data.seeding import ensure_current_sample_data
 from dev.settings import create_dev_settings
 from epingle.main import create_app
 from epingle.settings import Settings
@@ -52,6 +53,8 @@ async def run_server(settings: Settings, arguments: argparse.Namespace) -> None:
         allow_headers=["*"],
     )
     await create_test_editor(app.state.context)
+    if not arguments.temporary:
+        await ensure_current_sample_data(app.state.context)
     print(f"API: {settings.public_url}")
     print(f"Sign-in links: {settings.public_url}/dev/outbox (editor: {EDITOR_EMAIL})", flush=True)
     await uvicorn.Server(uvicorn.Config(app, port=arguments.port, log_level="warning")).serve()

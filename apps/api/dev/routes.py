@@ -11,6 +11,7 @@ from dev.accounts import EDITOR_EMAIL, create_test_editor
 from dev.fake_clock import FakeClock
 from dev.fake_mailer import FakeMailer
 from dev.reset import delete_all_rows
+from dev.sample_data.cache import SampleDataCache
 from epingle.context import Context
 from epingle.mail.mailer import OutgoingEmail
 from epingle.schemas import ApiModel
@@ -26,6 +27,7 @@ class ClockRequest(ApiModel):
 
 class ResetRequest(ApiModel):
     time: AwareDatetime
+    with_sample_data: bool = False
 
 
 def create_dev_router(mailer: FakeMailer, clock: FakeClock, *, allow_reset: bool) -> APIRouter:
@@ -46,6 +48,7 @@ def create_dev_router(mailer: FakeMailer, clock: FakeClock, *, allow_reset: bool
         clock.advance(timedelta(seconds=body.advance_seconds))
 
     if allow_reset:
+        sample_data_cache = SampleDataCache()
 
         @router.post("/reset", status_code=204)
         async def reset_server(body: ResetRequest, context: Context) -> None:
@@ -53,5 +56,7 @@ def create_dev_router(mailer: FakeMailer, clock: FakeClock, *, allow_reset: bool
             mailer.outbox.clear()
             await delete_all_rows(context)
             await create_test_editor(context)
+            if body.with_sample_data:
+                await sample_data_cache.fill_empty_database(context)
 
     return router
