@@ -3,11 +3,15 @@
 import argparse
 import asyncio
 import sys
+from functools import partial
+from pathlib import Path
 
 from pydantic import TypeAdapter, ValidationError
 from sqlalchemy.exc import OperationalError
 from sqlalchemy.ext.asyncio import AsyncEngine, AsyncSession
 
+from epingle.addresses.importer import import_addresses
+from epingle.addresses.register import RegisterFileError
 from epingle.clock import SystemClock
 from epingle.database import create_database_engine
 from epingle.schemas import EmailAddress
@@ -28,6 +32,13 @@ async def run_grant_editor(engine: AsyncEngine, arguments: argparse.Namespace) -
     print(f"{arguments.email} has the editor role.")
 
 
+async def run_import_addresses(engine: AsyncEngine, arguments: argparse.Namespace) -> None:
+    try:
+        await import_addresses(engine, arguments.files, partial(print, flush=True))
+    except RegisterFileError as error:
+        sys.exit(f"Cannot import {error}. The address index is unchanged.")
+
+
 def create_parser() -> argparse.ArgumentParser:
     parser = argparse.ArgumentParser(prog="python -m epingle")
     commands = parser.add_subparsers(required=True)
@@ -35,6 +46,14 @@ def create_parser() -> argparse.ArgumentParser:
     grant_editor = commands.add_parser("grant-editor", help="give an account the editor role")
     grant_editor.add_argument("email", type=parse_email)
     grant_editor.set_defaults(run_command=run_grant_editor)
+
+    import_parser = commands.add_parser(
+        "import-addresses", help="load Base Adresse Nationale files into the address index"
+    )
+    import_parser.add_argument(
+        "files", nargs="+", type=Path, metavar="FILE", help="such as adresses-75.csv.gz"
+    )
+    import_parser.set_defaults(run_command=run_import_addresses)
     return parser
 
 

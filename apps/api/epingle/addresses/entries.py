@@ -9,6 +9,10 @@ from epingle.addresses.vocabulary import PARIS, split_street_type, split_words
 EntryRow = dict[str, object]
 
 
+def create_entry_id(*names: str) -> str:
+    return "/".join(" ".join(split_words(name)) for name in names)
+
+
 def create_entry_row(
     street: str,
     town: str,
@@ -25,7 +29,7 @@ def create_entry_row(
     for name_words in [street_words, *map(split_words, venue_names)]:
         search_keys |= create_name_keys(name_words)
     return {
-        "id": "/".join(" ".join(split_words(name)) for name in [street, town, *venue_names[:1]]),
+        "id": create_entry_id(street, town, *venue_names[:1]),
         "street": street,
         "town": town,
         "venue_names": list(venue_names),
