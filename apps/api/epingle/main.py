@@ -38,12 +38,12 @@ from epingle.users.router import router as users_router
 MAX_JSON_BODY_BYTES = 256 * 1024
 
 ROUTERS = (
+    catalog_router,  # Routers are matched in order, and this one gets the most requests.
     addresses_router,
     auth_pages_router,
     auth_router,
     bookmarks_router,
     brand_updates_router,
-    catalog_router,
     editor_brands_router,
     editor_events_router,
     events_router,

@@ -1,58 +1,81 @@
-"""A worker's copy of the full catalog, compressed once per revision."""
+"""A worker's compressed catalog bodies for the current revision.
+
+After an edit, every open app requests the same delta at once, so deltas are cached too.
+"""
 
 import asyncio
 import hashlib
 import time
 from dataclasses import dataclass
 
+from cachetools import LRUCache
 from sqlalchemy.ext.asyncio import AsyncEngine
 
 from epingle.catalog.revision_poller import RevisionPoller
 from epingle.catalog.schemas import CatalogMetadata
-from epingle.catalog.service import load_full_catalog, serialize_catalog
-from epingle.json_responses import compress_body
+from epingle.catalog.service import load_catalog
+from epingle.json_responses import append_json_field, compress_body, join_json_array
+
+MAX_CACHED_DELTA_COUNT = 8
 
 
 @dataclass(frozen=True)
-class CompressedCatalog:
-    revision: int
+class CatalogBody:
     etag: str
-    gzipped_body: bytes
+    gzipped_json: bytes
 
 
-def compress_catalog(metadata: CatalogMetadata, events_json: list[bytes]) -> CompressedCatalog:
-    body = serialize_catalog(metadata, events_json)
+def build_catalog_body(metadata: CatalogMetadata, events_json: list[bytes]) -> CatalogBody:
+    catalog_json = append_json_field(metadata, "events", join_json_array(events_json))
     # A hash, because a restore or a new release can change the body of a revision. The tag is
     # weak because the gzipped and plain responses share it.
-    etag = f'W/"{hashlib.sha256(body).hexdigest()[:32]}"'
-    return CompressedCatalog(metadata.revision, etag, compress_body(body))
+    etag = f'W/"{hashlib.sha256(catalog_json).hexdigest()[:32]}"'
+    return CatalogBody(etag, compress_body(catalog_json))
 
 
 class CatalogCache:
     def __init__(self, engine: AsyncEngine, poller: RevisionPoller) -> None:
         self._engine = engine
         self._poller = poller
-        self._catalog: CompressedCatalog | None = None
-        self._last_check_time = 0.0
-        self._rebuild_lock = asyncio.Lock()
+        self._revision = 0
+        self._last_validation_time = 0.0
+        self._full_body: CatalogBody | None = None
+        self._deltas_by_since_revision = LRUCache[int, CatalogBody](MAX_CACHED_DELTA_COUNT)
+        # Bodies are built one at a time, which bounds memory.
+        self._lock = asyncio.Lock()
 
-    async def get_catalog(self) -> CompressedCatalog:
-        """Return a catalog that is at most one poll old, normally without a query."""
-        revision = await self._poller.get_revision()
-        if self._catalog and self._catalog.revision == revision:
-            return self._catalog
-        return await self.refresh_catalog()
+    async def get_body(self, since_revision: int | None) -> CatalogBody:
+        """Return a delta, or the full catalog if `since_revision` is None or ahead.
 
-    async def refresh_catalog(self) -> CompressedCatalog:
-        """Return the catalog at the database's revision. Concurrent calls share the work."""
-        call_time = time.monotonic()
-        async with self._rebuild_lock:
-            if self._catalog and self._last_check_time > call_time:
-                return self._catalog
-            check_time = time.monotonic()
-            revision = await self._poller.fetch_revision()
-            if self._catalog is None or self._catalog.revision != revision:
-                metadata, events_json = await load_full_catalog(self._engine)
-                self._catalog = await asyncio.to_thread(compress_catalog, metadata, events_json)
-            self._last_check_time = check_time
-            return self._catalog
+        With `since_revision`, the body is validated against the database, so a worker that lags
+        never responds with older data. Without it, the body is at most one poll old.
+        """
+        request_time = time.monotonic()
+        # During a database outage this raises, so requests do not queue on the lock.
+        polled_revision = await self._poller.get_revision()
+        if since_revision is None and self._full_body and polled_revision == self._revision:
+            return self._full_body
+        async with self._lock:
+            # One query serves every request that arrived before it started.
+            if self._last_validation_time <= request_time:
+                await self._discard_stale_bodies()
+            if since_revision is None or since_revision > self._revision:
+                self._full_body = self._full_body or await self._load_body(None)
+                return self._full_body
+            deltas = self._deltas_by_since_revision
+            if since_revision not in deltas:
+                deltas[since_revision] = await self._load_body(since_revision)
+            return deltas[since_revision]
+
+    async def _discard_stale_bodies(self) -> None:
+        validation_time = time.monotonic()
+        revision = await self._poller.fetch_revision()
+        self._last_validation_time = validation_time
+        if revision != self._revision:
+            self._revision = revision
+            self._full_body = None
+            self._deltas_by_since_revision.clear()
+
+    async def _load_body(self, since_revision: int | None) -> CatalogBody:
+        metadata, events_json = await load_catalog(self._engine, since_revision)
+        return await asyncio.to_thread(build_catalog_body, metadata, events_json)

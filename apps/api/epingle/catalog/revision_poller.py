@@ -44,12 +44,7 @@ class RevisionPoller:
         async with self._engine.connect() as connection:
             return await read_revision(connection)
 
-    async def _poll_forever(self) -> None:
-        while True:
-            await self._poll_revision()
-            await asyncio.sleep(POLL_INTERVAL_SECONDS)
-
-    async def _poll_revision(self) -> None:
+    async def poll_revision(self) -> None:
         try:
             async with asyncio.timeout(POLL_TIMEOUT_SECONDS):
                 revision = await self.fetch_revision()
@@ -62,3 +57,8 @@ class RevisionPoller:
             self._revision = revision
             self._changed.set()
             self._changed.clear()
+
+    async def _poll_forever(self) -> None:
+        while True:
+            await self.poll_revision()
+            await asyncio.sleep(POLL_INTERVAL_SECONDS)

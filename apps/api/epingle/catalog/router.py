@@ -1,48 +1,59 @@
-import asyncio
 import gzip
-from typing import Annotated
+import io
+from collections.abc import Iterator
 
-from fastapi import APIRouter, Query, Request, Response
+from fastapi import APIRouter, Request, Response
+from fastapi.exceptions import RequestValidationError
+from fastapi.responses import StreamingResponse
+from pydantic import NonNegativeInt, TypeAdapter, ValidationError
 
-from epingle.catalog.cache import CatalogCache, CompressedCatalog
+from epingle.catalog.cache import CatalogCache
 from epingle.catalog.schemas import CatalogResponse
-from epingle.catalog.service import load_delta_json
-from epingle.context import get_context
-from epingle.json_responses import JSON_MEDIA_TYPE, create_json_response, is_gzip_accepted
+from epingle.json_responses import JSON_MEDIA_TYPE, is_gzip_accepted
+
+CHUNK_BYTES = 256 * 1024
+REVISION_ADAPTER = TypeAdapter[int | None](NonNegativeInt | None)
 
 router = APIRouter(tags=["catalog"])
 
 
-async def create_full_response(request: Request, catalog: CompressedCatalog) -> Response:
-    headers = {"ETag": catalog.etag, "Cache-Control": "no-cache", "Vary": "Accept-Encoding"}
-    if catalog.etag.removeprefix("W/") in request.headers.get("If-None-Match", ""):
-        return Response(status_code=304, headers=headers)
-    if is_gzip_accepted(request):
-        body = catalog.gzipped_body
-        headers["Content-Encoding"] = "gzip"
-    else:
-        body = await asyncio.to_thread(gzip.decompress, catalog.gzipped_body)
-    return Response(body, headers=headers, media_type=JSON_MEDIA_TYPE)
+def parse_since_revision(request: Request) -> int | None:
+    """Validate `sinceRevision`. A FastAPI `Query` would cost a third of this route's time."""
+    try:
+        return REVISION_ADAPTER.validate_python(request.query_params.get("sinceRevision"))
+    except ValidationError as error:
+        details = [{**detail, "loc": ("query", "sinceRevision")} for detail in error.errors()]
+        raise RequestValidationError(details) from None
+
+
+def decompress_in_chunks(gzipped_bytes: bytes) -> Iterator[bytes]:
+    with gzip.open(io.BytesIO(gzipped_bytes)) as file:
+        while chunk := file.read(CHUNK_BYTES):
+            yield chunk
 
 
 @router.get(
     "/catalog",
     response_model=CatalogResponse,
-    responses={304: {"description": "The full catalog matches If-None-Match"}},
+    responses={304: {"description": "The body's ETag is in If-None-Match"}},
+    openapi_extra={
+        "parameters": [
+            {"name": "sinceRevision", "in": "query", "schema": REVISION_ADAPTER.json_schema()}
+        ]
+    },
 )
-async def get_catalog(
-    request: Request,
-    since_revision: Annotated[int | None, Query(alias="sinceRevision", ge=0)] = None,
-) -> Response:
+async def get_catalog(request: Request) -> Response:
     """Return the events published, edited, cancelled or ended after `sinceRevision`.
 
     Without `sinceRevision`, or with one ahead of the database's, return every published event.
     """
     cache: CatalogCache = request.app.state.catalog_cache
-    if since_revision is None:
-        return await create_full_response(request, await cache.get_catalog())
-    context = await get_context(request)
-    delta_json = await load_delta_json(context.engine, since_revision)
-    if delta_json is None:
-        return await create_full_response(request, await cache.refresh_catalog())
-    return await create_json_response(request, delta_json)
+    body = await cache.get_body(parse_since_revision(request))
+    headers = {"ETag": body.etag, "Cache-Control": "no-cache", "Vary": "Accept-Encoding"}
+    if body.etag.removeprefix("W/") in request.headers.get("If-None-Match", ""):
+        return Response(status_code=304, headers=headers)
+    if not is_gzip_accepted(request):
+        chunks = decompress_in_chunks(body.gzipped_json)
+        return StreamingResponse(chunks, headers=headers, media_type=JSON_MEDIA_TYPE)
+    headers["Content-Encoding"] = "gzip"
+    return Response(body.gzipped_json, headers=headers, media_type=JSON_MEDIA_TYPE)
