@@ -2,7 +2,7 @@
 
 from datetime import timedelta
 
-from fastapi import APIRouter
+from fastapi import APIRouter, Request
 from fastapi.responses import HTMLResponse
 from jinja2 import Environment, PackageLoader
 from pydantic import AwareDatetime
@@ -51,12 +51,14 @@ def create_dev_router(mailer: FakeMailer, clock: FakeClock, *, allow_reset: bool
         sample_data_cache = SampleDataCache()
 
         @router.post("/reset", status_code=204)
-        async def reset_server(body: ResetRequest, context: Context) -> None:
+        async def reset_server(body: ResetRequest, request: Request, context: Context) -> None:
             clock.set_time(body.time)
             mailer.outbox.clear()
             await delete_all_rows(context)
             await create_test_editor(context)
             if body.with_sample_data:
                 await sample_data_cache.fill_empty_database(context)
+            # No delta reports deleted rows, so the cached catalog must not outlive this request.
+            await request.app.state.revision_poller.poll_revision()
 
     return router

@@ -35,10 +35,11 @@ class RevisionPoller:
 
     @asynccontextmanager
     async def run_in_background(self) -> AsyncIterator[None]:
+        stop_requested = asyncio.Event()
         async with asyncio.TaskGroup() as task_group:
-            task = task_group.create_task(self._poll_forever())
+            task_group.create_task(self._poll_until(stop_requested))
             yield
-            task.cancel()
+            stop_requested.set()
 
     async def fetch_revision(self) -> int:
         async with self._engine.connect() as connection:
@@ -58,7 +59,7 @@ class RevisionPoller:
             self._changed.set()
             self._changed.clear()
 
-    async def _poll_forever(self) -> None:
-        while True:
+    async def _poll_until(self, stop_requested: asyncio.Event) -> None:
+        while not stop_requested.is_set():
             await self.poll_revision()
             await asyncio.sleep(POLL_INTERVAL_SECONDS)

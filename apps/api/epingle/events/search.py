@@ -38,11 +38,11 @@ def build_event_conditions(query: EventQuery) -> Iterator[ColumnElement[bool]]:
     if query.type:
         yield Event.type.in_(query.type)
     if query.category:
-        yield Event.normalized_category.in_([normalize_search_text(c) for c in query.category])
+        yield Event.normalized_category.in_(list(map(normalize_search_text, query.category)))
     if query.entry:
         yield Event.entry.in_(query.entry)
     if query.perk:
-        yield Event.normalized_perks.overlap([normalize_search_text(perk) for perk in query.perk])
+        yield Event.normalized_perks.overlap(list(map(normalize_search_text, query.perk)))
     if query.is_free:
         yield Event.price_min == 0
     if query.max_price_eur is not None:
