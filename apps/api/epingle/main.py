@@ -33,6 +33,7 @@ from epingle.optins.pages import router as stop_pages_router
 from epingle.optins.router import router as opt_ins_router
 from epingle.realtime.router import router as realtime_router
 from epingle.settings import Settings
+from epingle.sharing.pages import router as sharing_pages_router
 from epingle.users.router import router as users_router
 
 MAX_JSON_BODY_BYTES = 256 * 1024
@@ -52,6 +53,7 @@ ROUTERS = (
     opt_ins_router,
     realtime_router,
     stop_pages_router,
+    sharing_pages_router,
     users_router,
 )
 

@@ -72,7 +72,7 @@ def draw_pearls(canvas: Canvas, palette: Palette) -> None:
 def draw_portrait(canvas: Canvas, palette: Palette) -> None:
     canvas.fill_arch((CENTER_X, 380), 240, 630, palette.text)
     canvas.fill_symmetric_polygon(
-        [(58, 600), (58, 700)], mix_colors(palette.secondary, palette.primary, 0.2)
+        [(58, 600), (58, 700)], mix_colors(palette.secondary, palette.text, 0.35)
     )
     shoulders = [(70, 675), *trace_curve((74, 715), (250, 725), (280, 780))]
     canvas.fill_symmetric_polygon(shoulders, palette.primary)
