@@ -1,6 +1,7 @@
 """Conversion of an uploaded file to upright sRGB WebP renditions without metadata."""
 
 import re
+import struct
 import warnings
 from contextlib import suppress
 from dataclasses import dataclass
@@ -12,6 +13,7 @@ from epingle.language import UserMessage
 
 ACCEPTED_FORMATS = ("JPEG", "PNG", "WEBP")
 MAX_MEGAPIXELS = 50
+MAX_ASPECT_RATIO = 100
 DISPLAY_SIZE = (1800, 1800)
 THUMBNAIL_SIZE = (400, 400)
 WEBP_QUALITY = 86
@@ -69,12 +71,25 @@ def create_decoding_error(content: bytes) -> InvalidImageError:
     )
 
 
+def require_supported_size(image: Image.Image) -> None:
+    if image.width * image.height > MAX_MEGAPIXELS * 1_000_000:
+        raise create_pixel_limit_error()
+    if max(image.size) > MAX_ASPECT_RATIO * min(image.size):
+        raise InvalidImageError(
+            "image_too_narrow",
+            f"The image's size {image.size} exceeds an aspect ratio of {MAX_ASPECT_RATIO}",
+            UserMessage(
+                "This image is too narrow. Choose another.",
+                "Cette image est trop étroite. Choisissez-en une autre.",
+            ),
+        )
+
+
 def decode_image(content: bytes) -> Image.Image:
     """Decode `content` to an upright RGB or RGBA image that fits `DISPLAY_SIZE`."""
     with warnings.catch_warnings(action="ignore", category=Image.DecompressionBombWarning):
         image: Image.Image = Image.open(BytesIO(content), formats=ACCEPTED_FORMATS)
-    if image.width * image.height > MAX_MEGAPIXELS * 1_000_000:
-        raise create_pixel_limit_error()
+    require_supported_size(image)
     output_mode = "RGBA" if image.has_transparency_data else "RGB"
     if image.mode == "I;16":
         # `convert` would clip 16-bit gray levels instead of scaling them.
@@ -84,7 +99,10 @@ def decode_image(content: bytes) -> Image.Image:
         image = image.convert(output_mode)
     # Resizing first lets Pillow decode a JPEG at a reduced scale.
     image.thumbnail(DISPLAY_SIZE, Image.Resampling.LANCZOS)
-    ImageOps.exif_transpose(image, in_place=True)
+    image.load()
+    # Pillow raises these for malformed EXIF tags, which leave the pixels usable.
+    with suppress(LookupError, TypeError, struct.error):
+        ImageOps.exif_transpose(image, in_place=True)
     if profile := image.info.get("icc_profile"):
         # Like browsers, ignore a profile that is damaged or does not match the pixels.
         with suppress(ImageCms.PyCMSError):

@@ -61,6 +61,22 @@ def test_gray_level_is_preserved_in_every_color_mode(source_image, image_format)
     assert image.getpixel((4, 4)) == pytest.approx((128, 128, 128), abs=3)
 
 
+def test_orientation_is_applied_despite_a_malformed_exif_tag():
+    exif = Image.Exif()
+    exif.update({ExifTags.Base.Orientation: 6, ExifTags.Base.Artist: "Lea"})
+    # Changes the Artist tag's id to that of XResolution, which must hold a number.
+    malformed_exif = exif.tobytes().replace(b"\x01\x3b", b"\x01\x1a")
+
+    image = convert_to_display_image(NOISE_IMAGE, "JPEG", exif=malformed_exif)
+
+    assert image.size == (100, 80)
+
+
+def test_image_that_would_resize_to_zero_rows_is_refused():
+    with pytest.raises(InvalidImageError, match="image_too_narrow"):
+        convert_image(encode_image(Image.new("RGB", (40_000, 1)), "PNG"))
+
+
 def test_transparency_is_preserved():
     image = convert_to_display_image(Image.new("RGBA", (8, 8), (255, 0, 0, 100)), "PNG")
 
