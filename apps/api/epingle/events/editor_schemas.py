@@ -6,11 +6,10 @@ from uuid import UUID
 
 from pydantic import AwareDatetime, Field, ValidationInfo, field_validator
 
-from epingle.brands.schemas import PublicBrand
 from epingle.editing import BLANK_AS_NONE, Label, Labels
 from epingle.events.editor_fields import OptionalWebUrl, PriceEur, SessionTime
 from epingle.events.models import Entry, EventStatus, EventType
-from epingle.events.schemas import LocalizedText, SessionResponse
+from epingle.events.schemas import BaseEvent, LocalizedText
 from epingle.language import UserMessage
 from epingle.schemas import MULTILINE, SINGLE_LINE, ApiModel
 from epingle.validation_messages import FieldValueError
@@ -99,29 +98,13 @@ class EventUpdateRequest(EventContent):
     updated_at: AwareDatetime = Field(description="That of the version that the client loaded.")
 
 
-class EditorEvent(ApiModel):
-    id: UUID
-    brand_id: UUID
-    brand: PublicBrand
-    title: LocalizedText
-    type: EventType
-    category: str
-    entry: Entry
-    entry_details: str
-    entry_url: str | None
-    perks: list[str]
-    price_min: float
-    price_max: float | None
+class EditorEvent(BaseEvent):
     poster_url: str | None
     poster_thumbnail_url: str | None
-    address: str
     lat: float | None
     lng: float | None
     postcode: str | None
-    description: LocalizedText
     status: EventStatus
-    updated_at: datetime
-    sessions: list[SessionResponse]
 
 
 class EditorEventQuery(ApiModel):

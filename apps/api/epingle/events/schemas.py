@@ -28,7 +28,9 @@ class SessionResponse(ApiModel):
     end: datetime
 
 
-class PublicEvent(ApiModel):
+class BaseEvent(ApiModel):
+    """The fields whose type is the same in a draft and in a public event."""
+
     id: UUID
     brand_id: UUID
     brand: PublicBrand
@@ -41,16 +43,19 @@ class PublicEvent(ApiModel):
     perks: list[str]
     price_min: float
     price_max: float | None
+    address: str
+    description: LocalizedText
+    updated_at: datetime
+    sessions: list[SessionResponse]
+
+
+class PublicEvent(BaseEvent):
     poster_url: str
     poster_thumbnail_url: str
-    address: str
     lat: float
     lng: float
     postcode: str
-    description: LocalizedText
     status: Literal["published", "cancelled", "ended"]
-    updated_at: datetime
-    sessions: list[SessionResponse]
 
 
 class EventQuery(ApiModel):
