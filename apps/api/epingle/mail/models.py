@@ -22,7 +22,7 @@ class OutboxMessage(Base):
     __tablename__ = "outbox_messages"
     __table_args__ = (
         create_enum_constraint("purpose", get_args(Purpose)),
-        Index(None, "next_attempt_at", "id"),
+        Index(None, "purpose", "next_attempt_at", "id"),
     )
 
     id: Mapped[int] = mapped_column(BigInteger, Identity(), primary_key=True)

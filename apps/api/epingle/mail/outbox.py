@@ -6,7 +6,7 @@ lock during the SMTP exchange. If the worker dies, the lease expires and the row
 
 from datetime import datetime, timedelta
 
-from sqlalchemy import ColumnElement, delete, select, update
+from sqlalchemy import ColumnElement, Update, bindparam, delete, select, update
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from epingle.mail.mailer import MailDeliveryError
@@ -22,28 +22,41 @@ MAX_DEFERRED_ATTEMPTS = 480
 OutboxFilter = ColumnElement[bool]
 
 
-async def lease_next_message(
-    db_session: AsyncSession, outbox_filter: OutboxFilter, now: datetime
-) -> OutboxMessage | None:
-    """Lease the row that matches `outbox_filter` and has been due longest."""
+DELETE_STATEMENT = (
+    delete(OutboxMessage)
+    .where(OutboxMessage.id == bindparam("message_id"))
+    .execution_options(synchronize_session=False)
+)
+
+
+def build_lease_statement(outbox_filter: OutboxFilter) -> Update:
+    """Build the statement that leases the longest-due row that matches `outbox_filter`."""
     next_id = (
         select(OutboxMessage.id)
-        .where(outbox_filter, OutboxMessage.next_attempt_at <= now)
+        .where(outbox_filter, OutboxMessage.next_attempt_at <= bindparam("now"))
         .order_by(OutboxMessage.next_attempt_at, OutboxMessage.id)
         .limit(1)
         .with_for_update(skip_locked=True)
         .scalar_subquery()
     )
-    return await db_session.scalar(
+    return (
         update(OutboxMessage)
         .where(OutboxMessage.id == next_id)
         .values(
             is_leased=True,
-            next_attempt_at=now + LEASE_DURATION,
+            next_attempt_at=bindparam("lease_expiry"),
             attempt_count=OutboxMessage.attempt_count + 1,
         )
         .returning(OutboxMessage)
+        .execution_options(synchronize_session=False)
     )
+
+
+async def lease_next_message(
+    db_session: AsyncSession, lease_statement: Update, now: datetime
+) -> OutboxMessage | None:
+    parameters = {"now": now, "lease_expiry": now + LEASE_DURATION}
+    return (await db_session.scalars(lease_statement, parameters)).one_or_none()
 
 
 def build_in_flight_filter(now: datetime) -> OutboxFilter:
@@ -68,4 +81,4 @@ async def schedule_retry(db_session: AsyncSession, message: OutboxMessage, now: 
 
 
 async def delete_message(db_session: AsyncSession, message: OutboxMessage) -> None:
-    await db_session.execute(delete(OutboxMessage).where(OutboxMessage.id == message.id))
+    await db_session.execute(DELETE_STATEMENT, {"message_id": message.id})

@@ -2,10 +2,11 @@
 
 import logging
 import time
+from dataclasses import dataclass
+from datetime import datetime
 
-from sqlalchemy import ColumnElement, func, update
+from sqlalchemy import ColumnElement, bindparam, func, update
 from sqlalchemy.ext.asyncio import AsyncSession
-from sqlalchemy.orm import InstrumentedAttribute
 
 from epingle.context import AppContext
 from epingle.mail import outbox
@@ -20,6 +21,29 @@ logger = logging.getLogger(__name__)
 DELIVERY_INTERVAL_SECONDS = 10
 # A graceful shutdown waits for background tasks, so a run ends and the next one continues.
 MAX_RUN_SECONDS = DELIVERY_INTERVAL_SECONDS - 0.5
+
+# These statements run once per message, and building one costs more than executing it.
+MESSAGE_SOURCES_QUERY = (
+    OPT_INS_WITH_BRAND.add_columns(BrandMessage)
+    .outerjoin(BrandMessage, BrandMessage.id == bindparam("brand_message_id"))
+    .where(BrandOptIn.id == bindparam("opt_in_id"))
+)
+INCREMENT_COUNTS_STATEMENT = (
+    update(BrandMessage)
+    .where(BrandMessage.id == bindparam("brand_message_id"))
+    .values(
+        delivered_count=BrandMessage.delivered_count + bindparam("delivered_increment"),
+        failed_count=BrandMessage.failed_count + bindparam("failed_increment"),
+    )
+    .execution_options(synchronize_session=False)
+)
+
+
+@dataclass
+class DeliveryAttempt:
+    message: OutboxMessage
+    email: OutgoingEmail
+    error: MailDeliveryError | None = None
 
 
 async def add_notified_contact(
@@ -55,80 +79,71 @@ async def authorize_message(
     return not await add_notified_contact(db_session, is_newer_opt_in, contact_email)
 
 
-async def prepare_email(
+async def prepare_attempt(
     db_session: AsyncSession, message: OutboxMessage, public_url: str
-) -> OutgoingEmail | None:
+) -> DeliveryAttempt | None:
     """Build the email for `message`, or delete `message` if it may no longer be sent."""
-    query = (
-        OPT_INS_WITH_BRAND.add_columns(BrandMessage)
-        .outerjoin(BrandMessage, BrandMessage.id == message.brand_message_id)
-        .where(BrandOptIn.id == message.opt_in_id)
-    )
-    opt_in, brand_message = (await db_session.execute(query)).one()
+    parameters = {"opt_in_id": message.opt_in_id, "brand_message_id": message.brand_message_id}
+    opt_in, brand_message = (await db_session.execute(MESSAGE_SOURCES_QUERY, parameters)).one()
     if await authorize_message(db_session, message, opt_in):
-        return build_email(message, opt_in, brand_message, public_url)
+        return DeliveryAttempt(message, build_email(message, opt_in, brand_message, public_url))
     await outbox.delete_message(db_session, message)
     return None
 
 
-async def complete_message(
-    db_session: AsyncSession, message: OutboxMessage, counter: InstrumentedAttribute[int]
-) -> None:
-    """Delete `message`, and increment `counter` if it belongs to a brand update."""
-    await outbox.delete_message(db_session, message)
-    if message.brand_message_id is not None:
-        await db_session.execute(
-            update(BrandMessage)
-            .where(BrandMessage.id == message.brand_message_id)
-            .values({counter: counter + 1})
-        )
-
-
-async def record_delivery(context: AppContext, message: OutboxMessage, recipient: str) -> None:
-    async with context.session_factory.begin() as db_session:
-        await complete_message(db_session, message, BrandMessage.delivered_count)
-        if message.purpose == "shared_fields":
-            await add_notified_contact(db_session, BrandOptIn.id == message.opt_in_id, recipient)
-
-
-async def record_failure(
-    context: AppContext, message: OutboxMessage, error: MailDeliveryError
-) -> None:
-    logger.warning("Outbox message %d (%s) not sent: %s", message.id, message.purpose, error)
-    async with context.session_factory.begin() as db_session:
+async def record_attempt(db_session: AsyncSession, attempt: DeliveryAttempt, now: datetime) -> None:
+    message, error = attempt.message, attempt.error
+    if error:
+        logger.warning("Outbox message %d (%s) not sent: %s", message.id, message.purpose, error)
         if outbox.is_retryable(message, error):
-            await outbox.schedule_retry(db_session, message, context.clock.now())
-        else:
-            await complete_message(db_session, message, BrandMessage.failed_count)
+            await outbox.schedule_retry(db_session, message, now)
+            return
+    await outbox.delete_message(db_session, message)
+    if message.purpose == "brand_update":
+        parameters = {
+            "brand_message_id": message.brand_message_id,
+            "delivered_increment": 0 if error else 1,
+            "failed_increment": 1 if error else 0,
+        }
+        await db_session.execute(INCREMENT_COUNTS_STATEMENT, parameters)
+    elif message.purpose == "shared_fields" and not error:
+        contact_email = attempt.email.recipient
+        await add_notified_contact(db_session, BrandOptIn.id == message.opt_in_id, contact_email)
 
 
 async def deliver_messages(context: AppContext, outbox_filter: outbox.OutboxFilter) -> None:
-    """Send the due rows that match `outbox_filter`, until an outage or `MAX_RUN_SECONDS`."""
+    """Send the due rows that match `outbox_filter`, until an outage or `MAX_RUN_SECONDS`.
+
+    One transaction records an attempt and leases the next row, so a message costs one commit.
+    """
+    lease_statement = outbox.build_lease_statement(outbox_filter)
     deadline = time.monotonic() + MAX_RUN_SECONDS
+    attempt: DeliveryAttempt | None = None
+    is_outage = False
     async with context.mailer.open_connection() as connection:
-        while time.monotonic() < deadline:
+        while True:
             async with context.session_factory.begin() as db_session:
                 now = context.clock.now()
-                message = await outbox.lease_next_message(db_session, outbox_filter, now)
+                if attempt:
+                    await record_attempt(db_session, attempt, now)
+                if is_outage or time.monotonic() >= deadline:
+                    return
+                message = await outbox.lease_next_message(db_session, lease_statement, now)
                 if message is None:
                     return
-                email = await prepare_email(db_session, message, context.settings.public_url)
-            if email is None:
-                continue
-            try:
-                await connection.send_email(email)
-            except MailDeliveryError as error:
-                await record_failure(context, message, error)
-                if error.kind == "outage":
-                    return
-            else:
-                await record_delivery(context, message, email.recipient)
+                attempt = await prepare_attempt(db_session, message, context.settings.public_url)
+            if attempt:
+                try:
+                    await connection.send_email(attempt.email)
+                except MailDeliveryError as error:
+                    attempt.error = error
+                    is_outage = error.kind == "outage"
 
 
 async def deliver_brand_updates(context: AppContext) -> None:
-    await deliver_messages(context, OutboxMessage.brand_message_id.is_not(None))
+    await deliver_messages(context, OutboxMessage.purpose == "brand_update")
 
 
 async def deliver_transactional_messages(context: AppContext) -> None:
     """Send everything except brand updates, so that a bulk send delays none of it."""
-    await deliver_messages(context, OutboxMessage.brand_message_id.is_(None))
+    await deliver_messages(context, OutboxMessage.purpose != "brand_update")

@@ -111,9 +111,9 @@ def upgrade() -> None:
         unique=False,
     )
     op.create_index(
-        op.f("ix_outbox_messages_next_attempt_at_id"),
+        op.f("ix_outbox_messages_purpose_next_attempt_at_id"),
         "outbox_messages",
-        ["next_attempt_at", "id"],
+        ["purpose", "next_attempt_at", "id"],
         unique=False,
     )
     op.create_index(
@@ -123,7 +123,9 @@ def upgrade() -> None:
 
 def downgrade() -> None:
     op.drop_index(op.f("ix_outbox_messages_opt_in_id"), table_name="outbox_messages")
-    op.drop_index(op.f("ix_outbox_messages_next_attempt_at_id"), table_name="outbox_messages")
+    op.drop_index(
+        op.f("ix_outbox_messages_purpose_next_attempt_at_id"), table_name="outbox_messages"
+    )
     op.drop_index(op.f("ix_outbox_messages_brand_message_id"), table_name="outbox_messages")
     op.drop_table("outbox_messages")
     op.drop_index(op.f("ix_brand_opt_ins_user_id"), table_name="brand_opt_ins")

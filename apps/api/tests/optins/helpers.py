@@ -1,5 +1,5 @@
 import asyncio
-from contextlib import asynccontextmanager
+from contextlib import asynccontextmanager, contextmanager
 from datetime import timedelta
 
 from sqlalchemy import select
@@ -82,8 +82,8 @@ async def run_jobs(context, delay=timedelta(minutes=20)):
     await deliver_brand_updates(context)
 
 
-@asynccontextmanager
-async def simulate_outage(smtp_server, accepted_count=0):
+@contextmanager
+def simulate_outage(smtp_server, accepted_count=0):
     smtp_server.max_message_count = len(smtp_server.envelopes) + accepted_count
     yield
     smtp_server.max_message_count = None

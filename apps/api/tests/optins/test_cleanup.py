@@ -38,7 +38,7 @@ async def test_stop_sends_one_deletion_request(member_client, member, brand, con
 async def test_contact_without_the_values_gets_no_request(
     member_client, brand, context, smtp_server
 ):
-    async with simulate_outage(smtp_server):
+    with simulate_outage(smtp_server):
         await create_opt_in(member_client, brand)
     await member_client.delete("/me")
 

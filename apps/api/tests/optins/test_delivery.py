@@ -27,7 +27,7 @@ async def subscribers(context, brand):
 
 @pytest.fixture
 async def queued_update(editor_client, brand, subscribers, smtp_server):
-    async with simulate_outage(smtp_server):
+    with simulate_outage(smtp_server):
         await send_update(editor_client, brand)
 
 
@@ -41,7 +41,7 @@ async def test_long_outage_loses_nothing(
     member_client, member, brand, context, smtp_server, monkeypatch
 ):
     monkeypatch.setattr(outbox, "MAX_DEFERRED_ATTEMPTS", 1)
-    async with simulate_outage(smtp_server):
+    with simulate_outage(smtp_server):
         await create_opt_in(member_client, brand)
         for _ in range(6):
             await run_jobs(context, timedelta(days=5))
@@ -54,7 +54,7 @@ async def test_long_outage_loses_nothing(
 async def test_only_unsent_messages_are_retried_after_a_disconnect(
     editor_client, brand, subscribers, context, smtp_server
 ):
-    async with simulate_outage(smtp_server, accepted_count=2):
+    with simulate_outage(smtp_server, accepted_count=2):
         await send_update(editor_client, brand)
     counts_after_disconnect = await get_nonzero_counts(editor_client, brand)
 
@@ -109,7 +109,7 @@ async def test_stop_between_queueing_and_sending_blocks_an_update(
     member_client, member, editor_client, brand, context, smtp_server
 ):
     opt_in = await create_opt_in(member_client, brand)
-    async with simulate_outage(smtp_server):
+    with simulate_outage(smtp_server):
         await send_update(editor_client, brand)
     await stop_opt_in(member_client, opt_in)
     context.clock.advance(timedelta(minutes=1))

@@ -47,7 +47,7 @@ async def test_another_user_cannot_stop_an_opt_in(editor_client, member_client, 
 
 
 async def test_stop_blocks_queued_mail_before_cleanup(member_client, brand, context, smtp_server):
-    async with simulate_outage(smtp_server):
+    with simulate_outage(smtp_server):
         await stop_opt_in(member_client, await create_opt_in(member_client, brand))
     context.clock.advance(timedelta(minutes=1))
 
