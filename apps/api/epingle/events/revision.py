@@ -17,15 +17,10 @@ async def read_revision(connection: AsyncConnection) -> int:
 async def record_public_change(db_session: AsyncSession, condition: ColumnElement[bool]) -> None:
     """Increment the revision, and stamp and reindex the non-draft events that match `condition`.
 
-    Call this last in the transaction. The revision row stays locked until the commit, so
-    revisions become visible in increasing order.
+    Call this last in a transaction that began with `acquire_edit_lock`. The revision row stays
+    locked until the commit, so revisions become visible in increasing order.
     """
     await db_session.flush()
-    # An event edit holds its event's lock before the revision's. Taking them in the same order
-    # here keeps a brand edit from deadlocking with it.
-    await db_session.execute(
-        select(Event.id).where(condition).order_by(Event.id).with_for_update(key_share=True)
-    )
     revision = await db_session.scalar(
         update(CatalogRevision)
         .values(revision=CatalogRevision.revision + 1)

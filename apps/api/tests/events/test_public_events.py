@@ -5,7 +5,7 @@ from uuid import uuid4
 import pytest
 
 from epingle.events.schemas import EventPage
-from tests.catalog.helpers import decrement_revision, update_event
+from tests.catalog.helpers import decrement_revision, rename_brand, update_event
 from tests.database_helpers import record_statements
 from tests.factories import REFERENCE_TIME, create_event
 
@@ -98,6 +98,16 @@ async def test_every_page_has_the_total_count(context, client, offset):
     page = EventPage.model_validate(response.json())
     assert [item.id for item in page.items] == [event.id for event in events[offset : offset + 2]]
     assert page.total_count == 3
+
+
+@pytest.mark.parametrize(("search_text", "expected_count"), [("soleil", 1), ("maison", 0)])
+async def test_search_follows_a_brand_rename(context, client, search_text, expected_count):
+    event = await create_event(context)
+    await rename_brand(context, event.brand_id, "Studio Soleil")
+
+    response = await client.get("/events", params={"q": search_text})
+
+    assert response.json()["totalCount"] == expected_count
 
 
 async def test_list_runs_no_query_per_event(context, client):
