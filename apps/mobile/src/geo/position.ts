@@ -14,3 +14,8 @@ export function computeDistanceMeters(origin: Position, destination: Position): 
   const haversine = latSine * latSine + cosineProduct * lngSine * lngSine;
   return 2 * EARTH_RADIUS_METERS * Math.asin(Math.sqrt(haversine));
 }
+
+/** Returns true inside the area that the catalog covers: Paris and its nearest suburbs. */
+export function isInParisArea({ lat, lng }: Position): boolean {
+  return lat >= 48.8 && lat <= 48.92 && lng >= 2.22 && lng <= 2.47;
+}
