@@ -1,0 +1,28 @@
+import { createInstance } from "i18next";
+import { getMessages } from "../../apps/mobile/src/i18n/resources";
+import { test as baseTest, expect } from "./fixtures";
+
+export { expect };
+
+const RENDER_DELAY_MS = 600;
+
+export const test = baseTest.extend({
+  withSampleData: true,
+
+  /** The app's translation function, in the project's language. */
+  t: async ({ locale }, use) =>
+    use(
+      await createInstance().init({
+        lng: locale,
+        resources: { [locale]: { translation: getMessages(locale) } },
+        interpolation: { escapeValue: false },
+      }),
+    ),
+
+  /** Writes `screenshots/<language>-<width>/<name>.png`. */
+  captureScreen: ({ page, locale, viewport }, use) =>
+    use(async (name) => {
+      await page.waitForTimeout(RENDER_DELAY_MS);
+      await page.screenshot({ path: `screenshots/${locale}-${viewport.width}/${name}.png` });
+    }),
+});
