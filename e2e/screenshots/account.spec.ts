@@ -14,7 +14,7 @@ test("sign-in", async ({ page, app, api, t, captureScreen }) => {
   await captureScreen("sign-in-link-expired");
   await app.stallRequests("/auth/verify");
   await page.reload();
-  await captureScreen("sign-in-verifying");
+  await captureScreen("sign-in-link-loading");
   await app.disconnectApi();
   await page.reload();
   await captureScreen("sign-in-link-offline");

@@ -19,9 +19,11 @@ export const test = baseTest.extend({
       }),
     ),
 
-  /** Writes `screenshots/<language>-<width>/<name>.png`. */
+  /** Writes `screenshots/<language>-<width>/<name>.png`, once loading ends unless `name` has "loading". */
   captureScreen: ({ page, locale, viewport }, use) =>
     use(async (name) => {
+      await expect(page.getByRole("heading").or(page.getByRole("button"))).not.toHaveCount(0);
+      if (!name.includes("loading")) await expect(page.getByRole("progressbar")).toHaveCount(0);
       await page.waitForTimeout(RENDER_DELAY_MS);
       await page.screenshot({ path: `screenshots/${locale}-${viewport.width}/${name}.png` });
     }),

@@ -1,5 +1,5 @@
 import { Image } from "expo-image";
-import type { ReactElement } from "react";
+import { type ReactElement, useState } from "react";
 import { StyleSheet, View } from "react-native";
 import { resolveApiUrl } from "@/api/client";
 import { avatarColors, colors, radius } from "@/theme/tokens";
@@ -17,19 +17,14 @@ function getAvatarColor(name: string): string | undefined {
   return avatarColors[checksum % avatarColors.length];
 }
 
-/** A brand's logo, or its initials when it has none. */
+/** A brand's logo, or its initials when it has none or the logo has not loaded. */
 export function BrandAvatar({ name, logoUrl, size = 40 }: Props): ReactElement {
-  const backgroundColor = logoUrl ? colors.text : getAvatarColor(name);
+  const [loadedLogoUrl, setLoadedLogoUrl] = useState<string>();
+  const isLogoVisible = loadedLogoUrl === logoUrl;
+  const backgroundColor = isLogoVisible ? colors.text : getAvatarColor(name);
   return (
     <View aria-hidden style={[styles.avatar, { width: size, height: size, backgroundColor }]}>
-      {logoUrl ? (
-        <Image
-          source={resolveApiUrl(logoUrl)}
-          contentFit="contain"
-          alt=""
-          style={StyleSheet.absoluteFill}
-        />
-      ) : (
+      {!isLogoVisible && (
         <AppText
           variant="title"
           role="none"
@@ -38,6 +33,15 @@ export function BrandAvatar({ name, logoUrl, size = 40 }: Props): ReactElement {
         >
           {getInitials(name)}
         </AppText>
+      )}
+      {!!logoUrl && (
+        <Image
+          source={resolveApiUrl(logoUrl)}
+          contentFit="contain"
+          alt=""
+          onLoad={() => setLoadedLogoUrl(logoUrl)}
+          style={StyleSheet.absoluteFill}
+        />
       )}
     </View>
   );

@@ -7,7 +7,7 @@ import { getViewportBounds, type Size } from "./camera";
 /** Mapbox's view annotations slow down beyond about 100 views. */
 export const MAX_MARKER_COUNT = 100;
 
-const CLUSTER_RADIUS = 40;
+const CLUSTER_RADIUS = 46;
 const MAX_CLUSTER_ZOOM = 17;
 const VIEWPORT_MARGIN = 60;
 
