@@ -115,3 +115,7 @@ def match_name(query_words: Words, name_words: Words) -> NameMatch:
         missing_word_count=len(name_indexes),
         has_last_word=last_name_index not in name_indexes,
     )
+
+
+def remove_matched_words(query_words: Words, name_words: Words) -> Words:
+    return match_name(query_words, name_words).unmatched_query_words

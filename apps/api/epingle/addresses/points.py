@@ -1,9 +1,18 @@
 """Positions along a street."""
 
+import math
 from collections.abc import Sequence
+from itertools import product
+from statistics import fmean
 from typing import NamedTuple
 
 NO_HOUSE_NUMBER = 0
+# At the latitude of Paris.
+METERS_PER_LAT_DEGREE = 111_200
+METERS_PER_LNG_DEGREE = 73_200
+MAX_INTERSECTION_GAP_METERS = 100
+# Bounds the pairs of points that are compared for two long streets.
+MAX_SAMPLE_COUNT = 100
 
 
 class AddressPoint(NamedTuple):
@@ -15,12 +24,36 @@ class AddressPoint(NamedTuple):
     lng: float
 
 
-def find_middle_point(points: Sequence[AddressPoint], postcodes: frozenset[str]) -> AddressPoint:
-    """Return the unnumbered middle of the street, or of its part in `postcodes` if it has one."""
+def compute_distance_meters(first: AddressPoint, second: AddressPoint) -> float:
+    return math.hypot(
+        (first.lat - second.lat) * METERS_PER_LAT_DEGREE,
+        (first.lng - second.lng) * METERS_PER_LNG_DEGREE,
+    )
+
+
+def find_center(points: Sequence[AddressPoint], postcodes: frozenset[str]) -> AddressPoint:
+    """Return the centroid of the street, or of its section in `postcodes` if it has one."""
     section = [point for point in points if point.postcode in postcodes] or points
-    lower, upper = section[(len(section) - 1) // 2], section[len(section) // 2]
-    middle = locate_house_number(section, (lower.number + upper.number) // 2, "")
-    return middle._replace(number=NO_HOUSE_NUMBER)
+    center = AddressPoint(
+        NO_HOUSE_NUMBER,
+        suffix="",
+        postcode="",
+        lat=round(fmean(point.lat for point in section), 6),
+        lng=round(fmean(point.lng for point in section), 6),
+    )
+    nearest = min(section, key=lambda point: compute_distance_meters(point, center))
+    return center._replace(postcode=nearest.postcode)
+
+
+def find_intersection(
+    points: Sequence[AddressPoint], other_points: Sequence[AddressPoint]
+) -> AddressPoint | None:
+    """Return the unnumbered point of a street nearest to another, or None if they do not meet."""
+    samples = [street[:: len(street) // MAX_SAMPLE_COUNT + 1] for street in (points, other_points)]
+    point, other_point = min(product(*samples), key=lambda pair: compute_distance_meters(*pair))
+    if compute_distance_meters(point, other_point) > MAX_INTERSECTION_GAP_METERS:
+        return None
+    return point._replace(number=NO_HOUSE_NUMBER, suffix="")
 
 
 def find_neighbors(

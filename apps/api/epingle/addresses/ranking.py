@@ -2,86 +2,116 @@
 
 import math
 
-from epingle.addresses.matching import NameMatch, match_name
+from epingle.addresses.matching import EXACT_SIMILARITY, match_name, remove_matched_words
 from epingle.addresses.models import AddressEntry
 from epingle.addresses.query import AddressQuery, StreetPhrase
-from epingle.addresses.vocabulary import PARIS, Words, split_street_type, split_words
+from epingle.addresses.vocabulary import (
+    PARIS,
+    STREET_TYPES,
+    Words,
+    remove_stop_words,
+    split_street_type,
+    split_words,
+)
 
+TOWN_BONUS = 0.8
 STREET_TYPE_BONUS = 0.5
-TOWN_BONUS = 1.0
 POSTCODE_BONUS = 0.45
-HOUSE_NUMBER_BONUS = 0.15
 PARIS_BONUS = 0.25
+VENUE_NAME_BONUS = 0.2
+HOUSE_NUMBER_BONUS = 0.15
 STREET_LENGTH_WEIGHT = 0.01
-VENUE_NAME_BONUS = 0.1
 MISSING_WORD_PENALTY = 0.2
 UNMATCHED_WORD_PENALTY = 0.3
 
+MAX_STOP_WORD_TYPO_LENGTH = 3
+# The parser leaves these in, because they also end names: "Anatole France", "François 1er".
+LOCALITY_WORDS = ("france", "premier")
+
+
+def is_minor_word(word: str, typed_words: Words) -> bool:
+    """Return true for a street type, or a short inner word such as a misspelled "du"."""
+    return word in STREET_TYPES or (
+        len(word) <= MAX_STOP_WORD_TYPO_LENGTH and word != typed_words[-1]
+    )
+
+
+def is_town_named(query: AddressQuery, town: str, name_words: Words) -> bool:
+    """Return true if the town's first distinctive word is typed in addition to `name_words`."""
+    town_words = [word for word in remove_stop_words(split_words(town)) if word != "saint"]
+    return not set(town_words[:1]).isdisjoint(remove_matched_words(query.words, name_words))
+
 
 def score_name(
-    query: AddressQuery, entry: AddressEntry, match: NameMatch, optional_words: Words
+    query: AddressQuery,
+    entry: AddressEntry,
+    typed_words: Words,
+    name_words: Words,
+    optional_words: Words,
 ) -> float | None:
-    """Score a name match in the entry's town. `optional_words` may be typed at no penalty."""
+    """Score a name in the entry's town. `optional_words` may be typed at no penalty."""
+    match = match_name(typed_words, name_words)
     if not match.similarity:
         return None
-    remaining_words = match_name(match.unmatched_query_words, optional_words).unmatched_query_words
-    town_match = match_name(remaining_words, split_words(entry.town))
-    unmatched_words = match_name(
-        town_match.unmatched_query_words, ("france",)
-    ).unmatched_query_words
+    is_paris_entry = entry.town == PARIS
     has_postcode = not query.postcodes.isdisjoint(entry.postcodes)
-    has_town = (
-        has_postcode
-        or (entry.town == PARIS and (query.is_in_paris or query.has_neighborhood))
-        or (town_match.similarity > 0 and not unmatched_words)
-    )
-    if not has_town and (query.is_in_paris or (query.postcodes and not is_same_city(query, entry))):
+    has_locality = has_postcode or (is_paris_entry and query.is_in_paris)
+    has_suburb = not is_paris_entry and is_town_named(query, entry.town, name_words)
+    if (query.postcodes or query.is_in_paris) and not (has_locality or has_suburb):
         return None
+
+    unmatched_words = remove_matched_words(
+        match.unmatched_query_words, (*optional_words, *split_words(entry.town), *LOCALITY_WORDS)
+    )
     # Unmatched words may name another town, or another street that shares a first name.
-    if unmatched_words and not (has_town and match.has_last_word):
+    is_identified = (
+        (has_postcode if query.postcodes else has_locality)
+        and match.has_last_word
+        and match.similarity >= EXACT_SIMILARITY
+    )
+    if not is_identified and not all(is_minor_word(word, typed_words) for word in unmatched_words):
         return None
     return (
         match.similarity
         - MISSING_WORD_PENALTY * match.missing_word_count
         - UNMATCHED_WORD_PENALTY * len(unmatched_words)
-        + TOWN_BONUS * town_match.similarity / 2
+        + TOWN_BONUS * has_suburb
         + POSTCODE_BONUS * has_postcode
-        + PARIS_BONUS * (entry.town == PARIS)
+        + PARIS_BONUS * is_paris_entry
     )
-
-
-def is_same_city(query: AddressQuery, entry: AddressEntry) -> bool:
-    return entry.town == PARIS and any(postcode.startswith("75") for postcode in query.postcodes)
 
 
 def score_street(query: AddressQuery, entry: AddressEntry, phrase: StreetPhrase) -> float | None:
     street_type, name_words = split_street_type(split_words(entry.street))
-    # A phrase without a street type may hold a misspelled one.
-    optional_words = (street_type,) if street_type and not phrase.street_type else ()
-    score = score_name(query, entry, match_name(phrase.words, name_words), optional_words)
+    type_words = (street_type,) if street_type else ()
+    # A phrase without a street type may start with a misspelled one.
+    typed_type_words = (phrase.street_type or phrase.words[0],)
+    score = score_name(query, entry, phrase.words, name_words, optional_words=type_words)
     if score is None:
         return None
-    typed_street_type = (phrase.street_type,) if phrase.street_type else phrase.words[:1]
     return (
         score
-        + STREET_TYPE_BONUS * match_name(typed_street_type, (street_type or "",)).similarity
+        + STREET_TYPE_BONUS * match_name(typed_type_words, type_words).similarity
         + HOUSE_NUMBER_BONUS * (0 < query.number <= entry.max_house_number)
         + STREET_LENGTH_WEIGHT * math.log1p(entry.max_house_number)
     )
 
 
 def score_venue(query: AddressQuery, entry: AddressEntry, name: str) -> float | None:
-    match = match_name(query.words, split_words(name))
+    street_words = split_words(entry.street)
+    name_words = tuple(word for word in split_words(name) if word != "paris")
     if query.is_full_address:
         # A venue at the typed address ranks just above the bare address if named, else just below.
         score = score_street(query, entry, query.phrases[0])
         if score is None or query.number != entry.max_house_number:
             return None
-        other_words = match_name(query.words, split_words(entry.street)).unmatched_query_words
-        is_named = match_name(other_words, split_words(name)).has_last_word
+        other_words = remove_matched_words(query.words, street_words)
+        is_named = match_name(other_words, name_words).has_last_word
         return score + (VENUE_NAME_BONUS if is_named else -VENUE_NAME_BONUS)
-    score = score_name(query, entry, match, optional_words=split_words(entry.street))
-    return None if score is None else score + VENUE_NAME_BONUS * (not match.missing_word_count)
+    score = score_name(query, entry, query.words, name_words, optional_words=street_words)
+    if score is None:
+        return None
+    return score + VENUE_NAME_BONUS * (not match_name(query.words, name_words).missing_word_count)
 
 
 def score_entry(query: AddressQuery, entry: AddressEntry) -> float | None:

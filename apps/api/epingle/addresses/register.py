@@ -16,8 +16,8 @@ from epingle.addresses.vocabulary import HOUSE_NUMBER_SUFFIXES, PARIS
 from epingle.paris import is_paris_position, is_paris_postcode
 
 COORDINATE_FORMAT = (re.compile(r"(-?\d{1,3}(\.\d+)?)?"), "degrees with a decimal point")
-NAME_FORMAT = (re.compile(r"[^\x00]*\w[^\x00]*"), "a name")
-# The register leaves the postcode or the position of a few rows empty.
+NAME_FORMAT = (re.compile(r"[^\x00]*"), "a name")
+# An empty name, postcode or position is valid, so that one incomplete row does not block a file.
 COLUMN_FORMATS = {
     "numero": (re.compile(r"\d{1,5}"), "a whole number"),
     "rep": (re.compile(".*"), "a house number suffix"),
@@ -47,7 +47,7 @@ class RegisterAddress(NamedTuple):
 
 def read_records(lines: Iterable[str]) -> Iterator[dict[str, str]]:
     """Yield the validated `COLUMN_FORMATS` fields of each row, or raise ValueError."""
-    reader = csv.reader(lines, delimiter=";", strict=True)
+    reader = csv.reader(lines, delimiter=";")
     header = [name.strip().lower() for name in next(reader, [])]
     if missing_columns := [name for name in COLUMN_FORMATS if name not in header]:
         raise ValueError(
@@ -61,7 +61,7 @@ def read_records(lines: Iterable[str]) -> Iterator[dict[str, str]]:
             raise ValueError(
                 f"line {reader.line_num}: {len(fields)} fields, expected {len(header)}"
             )
-        record = {name: fields[index].strip() for name, index in column_indexes.items()}
+        record = {name: " ".join(fields[index].split()) for name, index in column_indexes.items()}
         for name, (pattern, description) in COLUMN_FORMATS.items():
             if not pattern.fullmatch(record[name]):
                 raise ValueError(
@@ -71,10 +71,10 @@ def read_records(lines: Iterable[str]) -> Iterator[dict[str, str]]:
 
 
 def parse_address(record: dict[str, str]) -> RegisterAddress | None:
-    """Return None for a record without a position in the covered area."""
+    """Return None for a record without a street, or without a position in the covered area."""
     lat, lng = float(record["lat"] or 0), float(record["lon"] or 0)
     postcode = record["code_postal"]
-    if not (is_paris_position(lat, lng) and is_paris_postcode(postcode)):
+    if not (record["nom_voie"] and is_paris_position(lat, lng) and is_paris_postcode(postcode)):
         return None
     number = int(record["numero"])
     if number >= MIN_PLACEHOLDER_NUMBER:

@@ -2,6 +2,7 @@
 
 import re
 import tomllib
+from functools import lru_cache
 from pathlib import Path
 
 from epingle.text import normalize_search_text
@@ -31,6 +32,7 @@ NUMBER_IN_NAME = re.compile(
 Words = tuple[str, ...]
 
 
+@lru_cache(maxsize=1024)
 def split_words(text: str) -> Words:
     """Return the normalized words of `text`, with abbreviations and name numbers spelled out."""
     normalized = NUMBER_IN_NAME.sub(
