@@ -61,7 +61,7 @@ export function EventInformation({ event }: { event: FashionEvent }): ReactEleme
       </View>
       {isCancelled && <InlineAlert severity="error" message={t("detail.cancelled")} />}
       {hasEnded && !isCancelled && <InlineAlert severity="info" message={t("detail.ended")} />}
-      <SessionsRow sessions={event.sessions} />
+      <SessionsRow event={event} />
       <DetailRow icon="location-outline" title={formatAddress(event)}>
         <NearestStation position={event} />
       </DetailRow>

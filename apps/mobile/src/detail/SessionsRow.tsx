@@ -3,9 +3,10 @@ import { StyleSheet } from "react-native";
 import { AppText } from "@/components/AppText";
 import { Button } from "@/components/Button";
 import { ParisTimeNote } from "@/components/ParisTimeNote";
-import { type EventSession, findRelevantSession } from "@/events/event";
+import { type FashionEvent, findRelevantSession } from "@/events/event";
 import { formatSession } from "@/events/formatEvent";
 import { useI18n } from "@/i18n/useI18n";
+import { ExportEventButton } from "@/ics/ExportButtons";
 import { colors } from "@/theme/tokens";
 import { useNowMs } from "@/time/useNowMs";
 import { DetailRow } from "./DetailRow";
@@ -13,7 +14,8 @@ import { DetailRow } from "./DetailRow";
 const COLLAPSED_SESSION_COUNT = 4;
 
 /** The current or next session, then later ones, then those that have ended. */
-export function SessionsRow({ sessions }: { sessions: EventSession[] }): ReactElement | null {
+export function SessionsRow({ event }: { event: FashionEvent }): ReactElement | null {
+  const { sessions } = event;
   const translator = useI18n();
   const { t } = translator;
   const nowMs = useNowMs();
@@ -43,6 +45,7 @@ export function SessionsRow({ sessions }: { sessions: EventSession[] }): ReactEl
           style={styles.expandButton}
         />
       )}
+      <ExportEventButton event={event} />
     </DetailRow>
   );
 }

@@ -1,5 +1,6 @@
 import { type ReactElement, useDeferredValue, useMemo, useState } from "react";
 import { StyleSheet, View } from "react-native";
+import { NextStopCard } from "@/directions/NextStopCard";
 import type { Listing } from "@/filters/rankEvents";
 import { useI18n } from "@/i18n/useI18n";
 import { EventMap } from "@/map/EventMap";
@@ -29,9 +30,9 @@ export function MapResults({ listings, isVisible, topInset, onShowList }: Props)
   );
   const selectedListings = listings.filter(({ event }) => selectedEventIds.includes(event.id));
 
-  function renderStatusCard(): ReactElement | null {
+  function renderStatusCard(): ReactElement {
     if (listings.length === 0) return <EmptyMapCard />;
-    if (!hasFailed) return null;
+    if (!hasFailed) return <NextStopCard />;
     return (
       <MapStatusCard
         title={t("map.loadFailed")}

@@ -3,7 +3,7 @@ import type { Position } from "@/geo/position";
 import { planLeg } from "./planLeg";
 
 /** Null marks a fixed event, which is attended for its published hours. */
-const DEFAULT_VISIT_MINUTES = {
+export const DEFAULT_VISIT_MINUTES = {
   show: null,
   watch_party: null,
   presentation: 45,

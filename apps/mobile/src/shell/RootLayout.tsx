@@ -8,6 +8,7 @@ import { useAccountSync } from "@/auth/useAccountSync";
 import { useBookmarkSync } from "@/bookmarks/useBookmarkSync";
 import { ToastHost } from "@/components/ToastHost";
 import { useOpenSheetCount } from "@/components/useOpenSheetCount";
+import { usePlanSync } from "@/itinerary/plan/usePlanSync";
 import { usePositionTracking } from "@/map/userPosition";
 import { useChangeDetection } from "@/notices/useChangeDetection";
 import { OptInSheet } from "@/optins/OptInSheet";
@@ -26,6 +27,7 @@ function BackgroundSync(): null {
   useAccountSync();
   useBookmarkSync();
   useChangeDetection();
+  usePlanSync();
   usePositionTracking();
   return null;
 }

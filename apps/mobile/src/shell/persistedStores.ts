@@ -3,6 +3,7 @@ import { type SessionEndReason, useSessionStore } from "@/auth/session";
 import { useSignInFlowStore } from "@/auth/signInFlow";
 import { useBookmarkQueueStore } from "@/bookmarks/queueStore";
 import { useLanguagePreferenceStore } from "@/i18n/languagePreference";
+import { usePlanStore } from "@/itinerary/plan/planStore";
 import { useNoticeStore } from "@/notices/noticeStore";
 
 type Store = {
@@ -19,7 +20,7 @@ const DEVICE_STORES: Store[] = [
 ];
 
 /** Cleared whenever a session ends. */
-const ACCOUNT_STORES: Store[] = [useNoticeStore];
+const ACCOUNT_STORES: Store[] = [useNoticeStore, usePlanStore];
 
 export async function restorePersistedStores(): Promise<void> {
   const stores = [...DEVICE_STORES, ...ACCOUNT_STORES, useBookmarkQueueStore];

@@ -1,1 +1,1 @@
-export { NotFoundScreen as default } from "@/shell/NotFoundScreen";
+export { CalendarScreen as default } from "@/calendar/CalendarScreen";

@@ -1,13 +1,17 @@
 export * as auth from "./auth";
 export * as bookmarks from "./bookmarks";
+export * as calendar from "./calendar";
 export * as common from "./common";
 export * as detail from "./detail";
+export * as directions from "./directions";
 export * as discover from "./discover";
 export * as events from "./events";
 export * as filters from "./filters";
+export * as itinerary from "./itinerary";
 export * as map from "./map";
 export * as metro from "./metro";
 export * as notices from "./notices";
 export * as optIns from "./optIns";
+export * as plan from "./plan";
 export * as profile from "./profile";
 export * as shell from "./shell";

@@ -1,0 +1,33 @@
+export const en = {
+  empty: "Save events to plan your day.",
+  emptyMessage: "They appear here hour by hour, with the metro to take between them.",
+  visitorMessage: "Sign in to see them hour by hour, with the metro to take between them.",
+  emptyDay: "Nothing planned on this day",
+  browse: "Browse events",
+  nextDate: "Next events: {{date}}",
+  chooseDate: "Choose a date",
+  eventCount_one: "{{count}} saved event",
+  eventCount_other: "{{count}} saved events",
+  now: "Now, {{time}}",
+  overlap: "Clash",
+  exportDay: "Export this day to your phone’s calendar",
+  exportEvent: "Add to phone calendar",
+  exportFailed: "We couldn’t share the calendar file. Please try again.",
+};
+
+export const fr: typeof en = {
+  empty: "Enregistrez des événements pour organiser votre journée.",
+  emptyMessage: "Ils s’affichent ici heure par heure, avec le métro à prendre de l’un à l’autre.",
+  visitorMessage: "Connectez-vous pour les voir heure par heure, avec vos trajets en métro.",
+  emptyDay: "Rien de prévu ce jour-là",
+  browse: "Parcourir les événements",
+  nextDate: "À suivre\u00a0: {{date}}",
+  chooseDate: "Choisir une date",
+  eventCount_one: "{{count}} événement enregistré",
+  eventCount_other: "{{count}} événements enregistrés",
+  now: "Maintenant, {{time}}",
+  overlap: "Conflit",
+  exportDay: "Exporter cette journée vers le calendrier du téléphone",
+  exportEvent: "Exporter vers mon calendrier",
+  exportFailed: "Impossible de partager le fichier de calendrier. Veuillez réessayer.",
+};
