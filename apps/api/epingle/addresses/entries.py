@@ -4,7 +4,7 @@ from collections.abc import Collection, Sequence
 
 from epingle.addresses.matching import create_exact_key, create_name_keys
 from epingle.addresses.points import AddressPoint
-from epingle.addresses.vocabulary import PARIS, split_street_type, split_words
+from epingle.addresses.vocabulary import PARIS, find_town_keyword, split_street_type, split_words
 
 EntryRow = dict[str, object]
 
@@ -24,7 +24,7 @@ def create_entry_row(
 ) -> EntryRow:
     postcodes = sorted({point.postcode for point in points})
     _, street_words = split_street_type(split_words(street))
-    town_words = () if town == PARIS else split_words(town)
+    town_words = [] if town == PARIS else [find_town_keyword(town)]
     search_keys = {create_exact_key(text) for text in [*postcodes, *town_words]}
     for name_words in [street_words, *map(split_words, venue_names)]:
         search_keys |= create_name_keys(name_words)

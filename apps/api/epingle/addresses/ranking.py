@@ -2,14 +2,20 @@
 
 import math
 
-from epingle.addresses.matching import EXACT_SIMILARITY, match_name, remove_matched_words
+from epingle.addresses.matching import (
+    EXACT_SIMILARITY,
+    is_one_edit_apart,
+    match_name,
+    remove_matched_words,
+)
 from epingle.addresses.models import AddressEntry
 from epingle.addresses.query import AddressQuery, StreetPhrase
 from epingle.addresses.vocabulary import (
     PARIS,
+    STOP_WORDS,
     STREET_TYPES,
     Words,
-    remove_stop_words,
+    find_town_keyword,
     split_street_type,
     split_words,
 )
@@ -24,22 +30,19 @@ STREET_LENGTH_WEIGHT = 0.01
 MISSING_WORD_PENALTY = 0.2
 UNMATCHED_WORD_PENALTY = 0.3
 
-MAX_STOP_WORD_TYPO_LENGTH = 3
 # The parser leaves these in, because they also end names: "Anatole France", "François 1er".
 LOCALITY_WORDS = ("france", "premier")
 
 
-def is_minor_word(word: str, typed_words: Words) -> bool:
-    """Return true for a street type, or a short inner word such as a misspelled "du"."""
+def is_minor_word(word: str, *, ends_with_name: bool) -> bool:
+    """Return true for a street type, or for a misspelled stop word before the end of the name."""
     return word in STREET_TYPES or (
-        len(word) <= MAX_STOP_WORD_TYPO_LENGTH and word != typed_words[-1]
+        ends_with_name and any(is_one_edit_apart(word, stop_word) for stop_word in STOP_WORDS)
     )
 
 
 def is_town_named(query: AddressQuery, town: str, name_words: Words) -> bool:
-    """Return true if the town's first distinctive word is typed in addition to `name_words`."""
-    town_words = [word for word in remove_stop_words(split_words(town)) if word != "saint"]
-    return not set(town_words[:1]).isdisjoint(remove_matched_words(query.words, name_words))
+    return find_town_keyword(town) in remove_matched_words(query.words, name_words)
 
 
 def score_name(
@@ -69,7 +72,11 @@ def score_name(
         and match.has_last_word
         and match.similarity >= EXACT_SIMILARITY
     )
-    if not is_identified and not all(is_minor_word(word, typed_words) for word in unmatched_words):
+    ends_with_name = typed_words[-1] not in match.unmatched_query_words
+    is_explained = all(
+        is_minor_word(word, ends_with_name=ends_with_name) for word in unmatched_words
+    )
+    if not (is_identified or is_explained):
         return None
     return (
         match.similarity

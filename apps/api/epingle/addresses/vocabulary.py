@@ -48,3 +48,8 @@ def split_street_type(words: Words) -> tuple[str | None, Words]:
 
 def remove_stop_words(words: Words) -> Words:
     return tuple(word for word in words if word not in STOP_WORDS)
+
+
+def find_town_keyword(town: str) -> str:
+    """Return the first word that tells a town apart: "ouen" for "Saint-Ouen-sur-Seine"."""
+    return next((word for word in remove_stop_words(split_words(town)) if word != "saint"), "")

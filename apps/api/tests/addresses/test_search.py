@@ -74,6 +74,7 @@ async def test_search_completes_partial_text(context, text):
         "5 rue Victor Hugo, Bourg-en-Bresse",
         "5 boulevard Jean Jaurès, Boulogne-sur-Mer",
         "12 rue de Paris, Lille",
+        "5 rue Royale, Gap, France",
         "Via Montenapoleone 8, 20121 Milano",
     ],
 )
