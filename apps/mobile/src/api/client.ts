@@ -44,5 +44,7 @@ apiClient.interceptors.response.use(undefined, (error: unknown) => {
   const usedCurrentToken =
     error.config?.headers.Authorization === `Bearer ${credentials?.sessionToken}`;
   if (error.response?.status === 401 && usedCurrentToken) credentials?.onUnauthorized();
+  // React Query stores errors in query state, which is persisted outside the secure store.
+  error.config?.headers.delete("Authorization");
   throw error;
 });

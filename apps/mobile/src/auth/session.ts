@@ -54,7 +54,8 @@ export async function endSession(tokenStore: TokenStore, reason: SessionEndReaso
 
 /** Reconciles the stored token with the stored user. Call it after the stores are restored. */
 export async function restoreSession(tokenStore: TokenStore): Promise<void> {
-  const sessionToken = await tokenStore.getToken();
+  // Android cannot decrypt the token after a keystore reset, which ends the session.
+  const sessionToken = await tokenStore.getToken().catch(() => null);
   const hasUser = getUserId() !== undefined;
   if (sessionToken && hasUser) authorizeRequests(tokenStore, sessionToken);
   else if (hasUser) await endSession(tokenStore, "expired");
