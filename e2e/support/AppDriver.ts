@@ -27,10 +27,28 @@ export class AppDriver {
     return this.page.getByRole("tab", { name }).click();
   }
 
+  /** Submits the open sign-in sheet. */
+  async requestSignInLink(email) {
+    await this.fillField("Email", email);
+    await this.pressButton("Send me a link");
+    await this.getText("Check your email").waitFor();
+  }
+
+  /** Follows the emailed link and its landing page, which restarts the app. */
+  async openSignInLink(email) {
+    await this.page.goto(await this.api.getSignInLink(email));
+    await this.getControl("link", "Open Épingle").click();
+  }
+
+  /** Opens a static file of the app's origin, where storage stays accessible. */
+  closeApp() {
+    return this.page.goto("/metadata.json");
+  }
+
   /** Stores a session as an earlier sign-in would have. Call it before opening the app. */
   async storeSession(email = MEMBER_EMAIL) {
     const session = await this.api.getSession(email);
-    await this.page.goto("/metadata.json");
+    await this.closeApp();
     await this.page.evaluate(({ sessionToken, user }) => {
       localStorage.setItem("dev:sessionToken", sessionToken);
       localStorage.setItem("store:session", JSON.stringify({ state: { user }, version: 1 }));
