@@ -31,6 +31,7 @@ LOOPBACK_ORIGIN_PATTERN = r"http://(localhost|127\.0\.0\.1):\d+"
 
 def parse_arguments() -> argparse.Namespace:
     parser = argparse.ArgumentParser(prog="python -m dev")
+    parser.add_argument("--host", default="localhost", help="the address to listen on and link to")
     parser.add_argument("--port", type=int, default=8000)
     parser.add_argument("--app-link-url", default="http://localhost:8081")
     parser.add_argument(
@@ -57,7 +58,8 @@ async def run_server(settings: Settings, arguments: argparse.Namespace) -> None:
         await ensure_current_sample_data(app.state.context)
     print(f"API: {settings.public_url}")
     print(f"Sign-in links: {settings.public_url}/dev/outbox (editor: {EDITOR_EMAIL})", flush=True)
-    await uvicorn.Server(uvicorn.Config(app, port=arguments.port, log_level="warning")).serve()
+    config = uvicorn.Config(app, arguments.host, arguments.port, log_level="warning")
+    await uvicorn.Server(config).serve()
 
 
 def main() -> None:
@@ -70,7 +72,7 @@ def main() -> None:
             database_url = get_database_url()
             media_directory = MEDIA_DIRECTORY
             prepare_database(database_url)
-        public_url = f"http://localhost:{arguments.port}"
+        public_url = f"http://{arguments.host}:{arguments.port}"
         settings = create_dev_settings(
             database_url, media_directory, public_url, arguments.app_link_url
         )
