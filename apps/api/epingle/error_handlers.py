@@ -8,6 +8,7 @@ from fastapi.exceptions import RequestValidationError
 from sqlalchemy import exc as sqlalchemy_errors
 from starlette.exceptions import HTTPException
 from starlette.middleware.body_limit import MAX_BODY_SIZE_SCOPE_KEY
+from starlette.requests import ClientDisconnect
 from starlette.types import ASGIApp, Message, Receive, Scope, Send
 
 from epingle.errors import (
@@ -67,6 +68,10 @@ async def handle_http_exception(request: Request, error: HTTPException) -> Respo
     code = HTTPStatus(error.status_code).name.lower()
     api_error = ApiError(code, error.detail, GENERIC_MESSAGE, headers=error.headers)
     return build_error_response(request, api_error, error.status_code)
+
+
+async def handle_client_disconnect(request: Request, error: ClientDisconnect) -> Response:
+    return await handle_http_exception(request, HTTPException(400, "Incomplete request body"))
 
 
 async def handle_database_outage(request: Request, error: Exception) -> Response:
@@ -129,8 +134,10 @@ def register_error_handlers(app: FastAPI) -> None:
     app.exception_handler(ApiError)(handle_api_error)
     app.exception_handler(RequestValidationError)(handle_validation_error)
     app.exception_handler(HTTPException)(handle_http_exception)
+    app.exception_handler(ClientDisconnect)(handle_client_disconnect)
     app.exception_handler(sqlalchemy_errors.OperationalError)(handle_database_outage)
     app.exception_handler(sqlalchemy_errors.InterfaceError)(handle_database_outage)
     app.exception_handler(sqlalchemy_errors.TimeoutError)(handle_database_outage)
+    app.exception_handler(TimeoutError)(handle_database_outage)
     app.exception_handler(Exception)(handle_unexpected_error)
     app.add_middleware(BodyLimitErrorMiddleware)

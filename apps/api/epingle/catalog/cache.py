@@ -17,6 +17,7 @@ from epingle.catalog.service import load_catalog
 from epingle.json_responses import append_json_field, compress_body, join_json_array
 
 MAX_CACHED_DELTA_COUNT = 8
+LOCK_TIMEOUT_SECONDS = 8
 
 
 @dataclass(frozen=True)
@@ -55,7 +56,8 @@ class CatalogCache:
         polled_revision = await self._poller.get_revision()
         if since_revision is None and self._full_body and polled_revision == self._revision:
             return self._full_body
-        async with self._lock:
+        async with asyncio.timeout(LOCK_TIMEOUT_SECONDS) as lock_timeout, self._lock:
+            lock_timeout.reschedule(None)
             # One query serves every request that arrived before it started.
             if self._last_validation_time <= request_time:
                 await self._discard_stale_bodies()

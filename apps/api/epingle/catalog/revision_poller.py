@@ -13,7 +13,6 @@ from epingle.events.revision import read_revision
 logger = logging.getLogger(__name__)
 
 POLL_INTERVAL_SECONDS = 0.25
-POLL_TIMEOUT_SECONDS = 10
 
 
 class RevisionPoller:
@@ -47,9 +46,8 @@ class RevisionPoller:
 
     async def poll_revision(self) -> None:
         try:
-            async with asyncio.timeout(POLL_TIMEOUT_SECONDS):
-                revision = await self.fetch_revision()
-        except (SQLAlchemyError, TimeoutError) as error:
+            revision = await self.fetch_revision()
+        except SQLAlchemyError as error:
             if self._revision is not None:
                 logger.warning("Revision polling interrupted: %s", type(error).__name__)
             self._revision = None
