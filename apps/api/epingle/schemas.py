@@ -7,6 +7,9 @@ from pydantic import AfterValidator, BaseModel, BeforeValidator, ConfigDict, Ema
 from pydantic.alias_generators import to_camel
 from pydantic_core import PydanticCustomError
 
+# The limit of Unicode's Stream-Safe Text Format. Normalizing a run of marks takes quadratic time.
+MAX_CONSECUTIVE_MARKS = 30
+
 
 class ApiModel(BaseModel):
     """A JSON body with camelCase keys."""
@@ -20,12 +23,23 @@ class ApiModel(BaseModel):
     )
 
 
+def has_too_many_marks(text: str) -> bool:
+    major_categories = "".join(unicodedata.category(character)[0] for character in text)
+    return "M" * (MAX_CONSECUTIVE_MARKS + 1) in major_categories
+
+
 def normalize_multiline_text(value: object) -> object:
     """Trim a string, convert it to NFC with LF line endings, and reject NUL."""
     if not isinstance(value, str):
         return value
     if "\x00" in value:
         raise PydanticCustomError("nul_character", "String must not contain the NUL character")
+    if has_too_many_marks(value):
+        raise PydanticCustomError(
+            "too_many_marks",
+            "String must have at most {max_count} consecutive combining marks",
+            {"max_count": MAX_CONSECUTIVE_MARKS},
+        )
     return "\n".join(unicodedata.normalize("NFC", value).strip().splitlines())
 
 

@@ -19,6 +19,10 @@ MESSAGE_TEMPLATES_BY_ERROR_TYPE = {
     "string_too_long": UserMessage(
         "Use at most {max_length} characters.", "{max_length} caractères au maximum."
     ),
+    "too_many_marks": UserMessage(
+        "Use at most {max_count} accents on one letter.",
+        "{max_count} accents par lettre au maximum.",
+    ),
     "too_long": UserMessage("Add at most {max_length}.", "{max_length} au maximum."),
     "greater_than_equal": UserMessage("Enter {ge} or more.", "Saisissez {ge} ou plus."),
     "less_than_equal": UserMessage("Enter {le} or less.", "Saisissez {le} ou moins."),
