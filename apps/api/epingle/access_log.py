@@ -3,8 +3,9 @@
 import logging
 import re
 
-# A query string can hold search text, which can be an email address.
-SENSITIVE_URL_SUFFIX = re.compile(r"(/stop/|\?).+", re.IGNORECASE)
+# A query string can hold search text, which can be an email address. A mail client that
+# percent-encodes the "#" of a sign-in link moves the token into the path.
+SENSITIVE_URL_SUFFIX = re.compile(r"(/stop/|/sign-in|\?|/(?=[^/?]*(?:@|%40))).+", re.IGNORECASE)
 
 
 def redact_request_url(record: logging.LogRecord) -> bool:
@@ -17,5 +18,7 @@ def redact_request_url(record: logging.LogRecord) -> bool:
 
 
 def install_access_log_filter() -> None:
-    """Keep stop tokens and query strings out of the access log."""
-    logging.getLogger("uvicorn.access").addFilter(redact_request_url)
+    """Keep tokens and email addresses out of logged URLs."""
+    # uvicorn logs WebSocket handshakes to its error logger.
+    for logger_name in ("uvicorn.access", "uvicorn.error"):
+        logging.getLogger(logger_name).addFilter(redact_request_url)
