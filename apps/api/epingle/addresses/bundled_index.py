@@ -8,12 +8,15 @@ from sqlalchemy.dialects.postgresql import insert
 from epingle.addresses.entries import EntryRow, create_entry_row
 from epingle.addresses.models import AddressEntry
 from epingle.addresses.points import AddressPoint
-from epingle.addresses.vocabulary import DATA_DIRECTORY, PARIS
+from epingle.addresses.vocabulary import DATA_DIRECTORY
+
+# Starts a point whose position is an estimate instead of the register's.
+ESTIMATE_MARKER = "~"
 
 
 def parse_point(point_text: str) -> AddressPoint:
-    """Parse "NUMBER [SUFFIX] POSTCODE LAT LNG"."""
-    number, *suffix, postcode, lat, lng = point_text.split()
+    """Parse "[~]NUMBER [SUFFIX] POSTCODE LAT LNG"."""
+    number, *suffix, postcode, lat, lng = point_text.removeprefix(ESTIMATE_MARKER).split()
     return AddressPoint(int(number), "".join(suffix), postcode, float(lat), float(lng))
 
 
@@ -25,8 +28,7 @@ def read_bundled_rows(file_name: str) -> list[EntryRow]:
                 record["town"],
                 [parse_point(point_text) for point_text in record["points"].split("|")],
                 venue_names=record["names"].split("|") if "names" in record else (),
-                # The bundled positions outside Paris are estimates, not the register's.
-                is_approximate=record["town"] != PARIS,
+                is_approximate=ESTIMATE_MARKER in record["points"],
             )
             for record in csv.DictReader(file)
         ]

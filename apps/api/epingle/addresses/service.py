@@ -45,6 +45,7 @@ def collect_street_points(street: AddressEntry, matches: Matches) -> list[Addres
         for entry in matches
         if entry.id.startswith(f"{street.id}/")
         for point in matches[entry]
+        if point.number
     ] + matches[street]
     return sorted({(point.number, point.suffix): point for point in points}.values())
 
