@@ -25,5 +25,5 @@ async def test_search_returns_bundled_venue(editor_client):
         "postcode": "75116",
         "lat": 48.8645,
         "lng": 2.2966,
-        "isApproximate": False,
+        "isApproximate": True,
     }
