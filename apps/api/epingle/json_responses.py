@@ -2,6 +2,7 @@
 
 import asyncio
 import gzip
+import io
 import re
 from collections.abc import Iterable
 
@@ -11,6 +12,7 @@ from pydantic import BaseModel
 JSON_MEDIA_TYPE = "application/json"
 MIN_GZIP_BYTES = 500
 GZIP_LEVEL = 6
+GZIP_CHUNK_BYTES = 256 * 1024
 # A `gzip` entry of Accept-Encoding, unless its weight is zero.
 GZIP_CODING = re.compile(r"\bgzip\b(?!\s*;\s*q=0(\.0*)?\s*(,|$))", re.IGNORECASE)
 
@@ -29,14 +31,20 @@ def is_gzip_accepted(request: Request) -> bool:
     return GZIP_CODING.search(request.headers.get("Accept-Encoding", "")) is not None
 
 
-def compress_body(body: bytes) -> bytes:
-    return gzip.compress(body, GZIP_LEVEL, mtime=0)
+def compress_parts(parts: Iterable[bytes]) -> bytes:
+    """Gzip the concatenation of `parts` without building it in memory."""
+    output = io.BytesIO()
+    gzip_file = gzip.GzipFile(fileobj=output, mode="wb", compresslevel=GZIP_LEVEL, mtime=0)
+    # Each call to zlib waits for the GIL, so small parts are buffered.
+    with io.BufferedWriter(gzip_file, GZIP_CHUNK_BYTES) as writer:
+        writer.writelines(parts)
+    return output.getvalue()
 
 
 async def create_json_response(request: Request, body: bytes) -> Response:
     """Respond with the JSON `body`, gzipped if it is large and the client accepts that."""
     headers = {"Cache-Control": "no-store", "Vary": "Accept-Encoding"}
     if len(body) >= MIN_GZIP_BYTES and is_gzip_accepted(request):
-        body = await asyncio.to_thread(compress_body, body)
+        body = await asyncio.to_thread(compress_parts, [body])
         headers["Content-Encoding"] = "gzip"
     return Response(body, headers=headers, media_type=JSON_MEDIA_TYPE)

@@ -6,6 +6,7 @@ After an edit, every open app requests the same delta at once, so deltas are cac
 import asyncio
 import hashlib
 import time
+from collections.abc import Iterator
 from dataclasses import dataclass
 
 from cachetools import LRUCache
@@ -14,7 +15,7 @@ from sqlalchemy.ext.asyncio import AsyncEngine
 from epingle.catalog.revision_poller import RevisionPoller
 from epingle.catalog.schemas import CatalogMetadata
 from epingle.catalog.service import load_catalog
-from epingle.json_responses import append_json_field, compress_body, join_json_array
+from epingle.json_responses import append_json_field, compress_parts
 
 MAX_CACHED_DELTA_COUNT = 8
 LOCK_TIMEOUT_SECONDS = 8
@@ -26,12 +27,18 @@ class CatalogBody:
     gzipped_json: bytes
 
 
+def generate_json_parts(metadata: CatalogMetadata, events_json: list[bytes]) -> Iterator[bytes]:
+    yield append_json_field(metadata, "events", b"[]").removesuffix(b"]}")
+    for index, event_json in enumerate(events_json):
+        yield b"," + event_json if index else event_json
+    yield b"]}"
+
+
 def build_catalog_body(metadata: CatalogMetadata, events_json: list[bytes]) -> CatalogBody:
-    catalog_json = append_json_field(metadata, "events", join_json_array(events_json))
+    gzipped_json = compress_parts(generate_json_parts(metadata, events_json))
     # A hash, because a restore or a new release can change the body of a revision. The tag is
     # weak because the gzipped and plain responses share it.
-    etag = f'W/"{hashlib.sha256(catalog_json).hexdigest()[:32]}"'
-    return CatalogBody(etag, compress_body(catalog_json))
+    return CatalogBody(f'W/"{hashlib.sha256(gzipped_json).hexdigest()[:32]}"', gzipped_json)
 
 
 class CatalogCache:

@@ -1,24 +1,32 @@
 import gzip
 import io
-from collections.abc import Iterator
+from collections.abc import Callable, Coroutine, Iterator
+from typing import Any
 
 from fastapi import APIRouter, Request, Response
 from fastapi.exceptions import RequestValidationError
 from fastapi.responses import StreamingResponse
+from fastapi.routing import APIRoute
 from pydantic import NonNegativeInt, TypeAdapter, ValidationError
 
 from epingle.catalog.cache import CatalogCache
 from epingle.catalog.schemas import CatalogResponse
-from epingle.json_responses import JSON_MEDIA_TYPE, is_gzip_accepted
+from epingle.json_responses import GZIP_CHUNK_BYTES, JSON_MEDIA_TYPE, is_gzip_accepted
 
-CHUNK_BYTES = 256 * 1024
 REVISION_ADAPTER = TypeAdapter[int | None](NonNegativeInt | None)
 
-router = APIRouter(tags=["catalog"])
+
+class RequestOnlyRoute(APIRoute):
+    """Skips FastAPI's parameter parsing, which costs more than serving a cached body."""
+
+    def get_route_handler(self) -> Callable[[Request], Coroutine[Any, Any, Response]]:
+        return self.endpoint
+
+
+router = APIRouter(tags=["catalog"], route_class=RequestOnlyRoute)
 
 
 def parse_since_revision(request: Request) -> int | None:
-    """Validate `sinceRevision`. A FastAPI `Query` would cost a third of this route's time."""
     try:
         return REVISION_ADAPTER.validate_python(request.query_params.get("sinceRevision"))
     except ValidationError as error:
@@ -28,7 +36,7 @@ def parse_since_revision(request: Request) -> int | None:
 
 def decompress_in_chunks(gzipped_bytes: bytes) -> Iterator[bytes]:
     with gzip.open(io.BytesIO(gzipped_bytes)) as file:
-        while chunk := file.read(CHUNK_BYTES):
+        while chunk := file.read(GZIP_CHUNK_BYTES):
             yield chunk
 
 
