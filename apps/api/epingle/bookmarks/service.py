@@ -19,19 +19,22 @@ from epingle.language import UserMessage
 
 MAX_BOOKMARK_COUNT = 2000
 
-# The lock serializes a user's inserts, so the next statement counts all of their bookmarks. It
-# also waits for a concurrent deletion of the account, and then returns no row.
-LOCK_USER = text("SELECT id FROM users WHERE auth_id = :auth_id FOR NO KEY UPDATE")
+# The lock serializes a user's inserts, so the next statement counts all of their bookmarks.
+LOCK_USER = text("SELECT FROM users WHERE auth_id = :auth_id FOR NO KEY UPDATE")
+# Returns no row for an unknown user. FOR KEY SHARE waits for a concurrent deletion of the account.
 INSERT_BOOKMARK = text("""
     WITH checks AS (
         SELECT
+            id AS user_id,
             EXISTS (SELECT FROM events WHERE id = :event_id AND status <> 'draft') AS is_public,
-            count(*) < :max_count AS is_within_limit
-        FROM bookmarks
-        WHERE user_id = :user_id AND event_id <> :event_id
+            (SELECT count(*) FROM bookmarks WHERE user_id = users.id AND event_id <> :event_id)
+                < :max_count AS is_within_limit
+        FROM users
+        WHERE auth_id = :auth_id
+        FOR KEY SHARE
     ), inserted AS (
         INSERT INTO bookmarks (id, user_id, event_id, created_at)
-        SELECT gen_random_uuid(), :user_id, :event_id, :now
+        SELECT gen_random_uuid(), user_id, :event_id, :now
         FROM checks
         WHERE is_public AND is_within_limit
         ON CONFLICT (user_id, event_id) DO NOTHING
@@ -55,15 +58,19 @@ def create_bookmark_limit_error() -> InvalidInputError:
 async def insert_bookmark(
     engine: AsyncEngine, auth_id: UUID, event_id: UUID, now: datetime
 ) -> None:
-    async with engine.begin() as connection:
-        user_id = await connection.scalar(LOCK_USER, {"auth_id": auth_id})
-        if user_id is None:
-            raise create_unauthorized_error()
-        result = await connection.execute(
-            INSERT_BOOKMARK,
-            {"user_id": user_id, "event_id": event_id, "now": now, "max_count": MAX_BOOKMARK_COUNT},
-        )
-        checks = result.one()
+    """Up to half the limit, concurrent inserts cannot exceed it, so one round trip suffices."""
+    parameters: dict[str, object] = {"auth_id": auth_id, "event_id": event_id, "now": now}
+    async with engine.connect() as connection:
+        await connection.execution_options(isolation_level="AUTOCOMMIT")
+        parameters["max_count"] = MAX_BOOKMARK_COUNT // 2
+        checks = (await connection.execute(INSERT_BOOKMARK, parameters)).one_or_none()
+    if checks and not checks.is_within_limit:
+        async with engine.begin() as connection:
+            await connection.execute(LOCK_USER, parameters)
+            parameters["max_count"] = MAX_BOOKMARK_COUNT
+            checks = (await connection.execute(INSERT_BOOKMARK, parameters)).one_or_none()
+    if checks is None:
+        raise create_unauthorized_error()
     if not checks.is_public:
         raise create_event_not_found_error(event_id)
     if not checks.is_within_limit:
