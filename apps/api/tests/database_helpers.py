@@ -1,7 +1,6 @@
 import asyncio
-from contextlib import contextmanager
 
-from sqlalchemy import event, text
+from sqlalchemy import text
 
 COUNT_BLOCKED_STATEMENTS = text(
     "SELECT count(*) FROM pg_stat_activity "
@@ -15,16 +14,3 @@ async def wait_for_blocked_statement(context):
             async with context.engine.connect() as connection:
                 if await connection.scalar(COUNT_BLOCKED_STATEMENTS):
                     return
-
-
-@contextmanager
-def record_statements(context):
-    statements = []
-
-    def append_statement(statement, **_):
-        statements.append(statement)
-
-    listener = (context.engine.sync_engine, "before_cursor_execute", append_statement)
-    event.listen(*listener, named=True)
-    yield statements
-    event.remove(*listener)

@@ -2,9 +2,9 @@ import asyncio
 
 import pytest
 
+from dev.statements import record_statements
 from epingle.catalog.schemas import CatalogResponse
 from tests.catalog.helpers import decrement_revision, fetch_catalog, update_event
-from tests.database_helpers import record_statements
 from tests.factories import create_event
 
 

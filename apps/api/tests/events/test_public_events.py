@@ -4,9 +4,9 @@ from uuid import uuid4
 
 import pytest
 
+from dev.statements import record_statements
 from epingle.events.schemas import EventPage
 from tests.catalog.helpers import decrement_revision, rename_brand, update_event
-from tests.database_helpers import record_statements
 from tests.factories import REFERENCE_TIME, create_event
 
 
