@@ -1,6 +1,11 @@
+import asyncio
+import socket
+
 import pytest
+import uvicorn
 from httpx import ASGITransport, AsyncClient
 from hypothesis import settings as hypothesis_settings
+from PIL import Image
 
 from dev.database import DatabaseUnavailableError, create_temporary_database
 from dev.fake_clock import FakeClock
@@ -8,6 +13,8 @@ from dev.fake_mailer import FakeMailer
 from dev.reset import delete_all_rows
 from dev.settings import create_dev_settings
 from dev.smtp_server import run_smtp_server
+from epingle.images.conversion import encode_renditions
+from epingle.images.service import store_image
 from epingle.mail.smtp_mailer import SmtpMailer
 from epingle.main import create_app
 from tests.factories import REFERENCE_TIME, create_auth_headers, create_user
@@ -93,3 +100,21 @@ def member_client(app, context, member):
 def editor_client(app, context, editor):
     headers = create_auth_headers(context, editor)
     return AsyncClient(transport=ASGITransport(app), base_url=PUBLIC_URL, headers=headers)
+
+
+@pytest.fixture
+async def server_port(app, monkeypatch):
+    """Serve `app` on a loopback port, with its revision poller but without scheduled jobs."""
+    monkeypatch.setattr("epingle.catalog.revision_poller.POLL_INTERVAL_SECONDS", 0.01)
+    monkeypatch.setattr("epingle.jobs.TRIGGERS_BY_JOB", {})
+    server = uvicorn.Server(uvicorn.Config(app, log_config=None))
+    with socket.create_server(("127.0.0.1", 0)) as listener:
+        server_task = asyncio.create_task(server.serve([listener]))
+        yield listener.getsockname()[1]
+        server.should_exit = True
+        await server_task
+
+
+@pytest.fixture
+async def image_url(settings):
+    return await store_image(settings.media_directory, encode_renditions(Image.new("RGB", (4, 5))))

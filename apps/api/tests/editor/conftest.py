@@ -1,14 +1,6 @@
 import pytest
-from PIL import Image
 
-from epingle.images.conversion import encode_renditions
-from epingle.images.service import store_image
 from tests.factories import create_brand
-
-
-@pytest.fixture
-async def image_url(settings):
-    return await store_image(settings.media_directory, encode_renditions(Image.new("RGB", (4, 5))))
 
 
 @pytest.fixture

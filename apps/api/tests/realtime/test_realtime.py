@@ -1,10 +1,8 @@
 import asyncio
 import json
-import socket
 from contextlib import asynccontextmanager
 
 import pytest
-import uvicorn
 from psycopg import sql
 from websockets.asyncio.client import connect
 from websockets.exceptions import InvalidStatus
@@ -17,16 +15,8 @@ TIMEOUT_SECONDS = 30
 
 
 @pytest.fixture
-async def realtime_url(app, monkeypatch):
-    """Serve `app` on a loopback port, with its revision poller but without scheduled jobs."""
-    monkeypatch.setattr("epingle.catalog.revision_poller.POLL_INTERVAL_SECONDS", 0.01)
-    monkeypatch.setattr("epingle.jobs.TRIGGERS_BY_JOB", {})
-    server = uvicorn.Server(uvicorn.Config(app, log_config=None))
-    with socket.create_server(("127.0.0.1", 0)) as listener:
-        server_task = asyncio.create_task(server.serve([listener]))
-        yield f"ws://127.0.0.1:{listener.getsockname()[1]}/realtime"
-        server.should_exit = True
-        await server_task
+def realtime_url(server_port):
+    return f"ws://127.0.0.1:{server_port}/realtime"
 
 
 @pytest.fixture
