@@ -39,7 +39,7 @@ export function BookmarkButton({ event }: { event: FashionEvent }): ReactElement
       variant="primary"
       icon="bookmark-outline"
       label={t("bookmarks.save")}
-      disabled={isOffline}
+      disabled={isOffline || event.status === "cancelled"}
       onPress={() => createBookmark(event)}
     />
   );

@@ -46,5 +46,5 @@ const styles = StyleSheet.create({
     padding: spacing.xl,
   },
   text: { maxWidth: 300, textAlign: "center" },
-  actions: { minWidth: 200, maxWidth: "100%", gap: spacing.xs, marginTop: spacing.sm },
+  actions: { minWidth: 240, maxWidth: "100%", gap: spacing.xs, marginTop: spacing.sm },
 });

@@ -1,3 +1,4 @@
+import { LinearGradient } from "expo-linear-gradient";
 import { useIsFocused } from "expo-router";
 import { type ReactElement, useState } from "react";
 import { StyleSheet, View } from "react-native";
@@ -8,11 +9,17 @@ import { useFilterStore, useHasActiveFilters } from "@/filters/filterStore";
 import { useListings } from "@/filters/useListings";
 import { useI18n } from "@/i18n/useI18n";
 import { layout } from "@/theme/layout";
-import { colors, spacing } from "@/theme/tokens";
+import { applyOpacity, colors, spacing } from "@/theme/tokens";
 import { DiscoverHeader } from "./DiscoverHeader";
 import { EndedEventsStatus } from "./EndedEventsStatus";
 import { ListResults } from "./ListResults";
 import { MapResults } from "./MapResults";
+
+const SCRIM_COLORS = [
+  colors.background,
+  applyOpacity(colors.background, 0.8),
+  applyOpacity(colors.background, 0),
+] as const;
 
 /** The home tab: one set of results, shown as a map or as a list. */
 export function DiscoverScreen(): ReactElement {
@@ -37,6 +44,7 @@ export function DiscoverScreen(): ReactElement {
         ]}
         onLayout={({ nativeEvent }) => setHeaderHeight(nativeEvent.layout.height)}
       >
+        <LinearGradient colors={SCRIM_COLORS} style={styles.scrim} />
         <DiscoverHeader
           isListVisible={isListVisible}
           onToggleView={() => setIsListVisible(!isListVisible)}
@@ -60,5 +68,6 @@ export function DiscoverScreen(): ReactElement {
 
 const styles = StyleSheet.create({
   header: { zIndex: 1, gap: 6, paddingBottom: spacing.xs },
+  scrim: { position: "absolute", inset: 0, pointerEvents: "none" },
   opaque: { backgroundColor: colors.background },
 });

@@ -1,6 +1,6 @@
 export type Position = { lat: number; lng: number };
 
-export const PARIS_CENTER: Position = { lat: 48.8606, lng: 2.3422 };
+export const PARIS_CENTER: Position = { lat: 48.8635, lng: 2.336 };
 
 const EARTH_RADIUS_METERS = 6_371_000;
 const RADIANS_PER_DEGREE = Math.PI / 180;

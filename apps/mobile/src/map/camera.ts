@@ -5,7 +5,7 @@ import type { MapCamera } from "@/services/mapView";
 export type Size = { width: number; height: number };
 export type Padding = { top: number; bottom: number; horizontal: number };
 
-export const PARIS_CAMERA: MapCamera = { center: PARIS_CENTER, zoom: 11.6 };
+export const PARIS_CAMERA: MapCamera = { center: PARIS_CENTER, zoom: 11.5 };
 export const STREET_ZOOM = 14.5;
 
 /** Returns the closest camera, up to `STREET_ZOOM`, that shows `positions` inside `padding`. */
