@@ -2,6 +2,7 @@ import { useLastSyncStore } from "@/api/connectivity";
 import { type SessionEndReason, useSessionStore } from "@/auth/session";
 import { useSignInFlowStore } from "@/auth/signInFlow";
 import { useBookmarkQueueStore } from "@/bookmarks/queueStore";
+import { useUnsavedFormStore } from "@/editor/form/unsavedForms";
 import { useLanguagePreferenceStore } from "@/i18n/languagePreference";
 import { usePlanStore } from "@/itinerary/plan/planStore";
 import { useNoticeStore } from "@/notices/noticeStore";
@@ -20,7 +21,7 @@ const DEVICE_STORES: Store[] = [
 ];
 
 /** Cleared whenever a session ends. */
-const ACCOUNT_STORES: Store[] = [useNoticeStore, usePlanStore];
+const ACCOUNT_STORES: Store[] = [useUnsavedFormStore, useNoticeStore, usePlanStore];
 
 export async function restorePersistedStores(): Promise<void> {
   const stores = [...DEVICE_STORES, ...ACCOUNT_STORES, useBookmarkQueueStore];

@@ -1,0 +1,1 @@
+export { BrandListScreen as default } from "@/editor/brands/BrandListScreen";

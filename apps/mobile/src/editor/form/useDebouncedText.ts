@@ -1,0 +1,13 @@
+import { useEffect, useState } from "react";
+
+const DEBOUNCE_DELAY_MS = 200;
+
+/** Returns `text` once it has stopped changing, so that a search sends one request per pause. */
+export function useDebouncedText(text: string): string {
+  const [debouncedText, setDebouncedText] = useState(text);
+  useEffect(() => {
+    const timer = setTimeout(() => setDebouncedText(text), DEBOUNCE_DELAY_MS);
+    return () => clearTimeout(timer);
+  }, [text]);
+  return debouncedText;
+}
