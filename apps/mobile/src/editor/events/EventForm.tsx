@@ -42,7 +42,9 @@ export function EventForm({ title, path, initialValues, event }: Props): ReactEl
     version,
     setVersion,
   }: Submission<EventValues>): Promise<void> {
-    setVersion(await saveRecord("events", version, toEventContent(values)));
+    const savedEvent = await saveRecord("events", version, toEventContent(values));
+    // A new event keeps its null `updatedAt`, so a retry never conflicts with its own publication.
+    if (version.updatedAt !== null) setVersion(savedEvent);
     if (action === "publish") {
       await publishEvent(version.id);
       showToast({ severity: "success", message: t("editorEvents.published") });

@@ -48,6 +48,7 @@ export function ImageField({
             !!errorMessage && styles.invalidTile,
           ]}
         >
+          <Icon name="image-outline" size={24} color={colors.accent} />
           {imageUri ? (
             <>
               <Image
@@ -61,12 +62,9 @@ export function ImageField({
               </View>
             </>
           ) : (
-            <>
-              <Icon name="image-outline" size={24} color={colors.accent} />
-              <AppText variant="captionStrong" color={colors.textSecondary} numberOfLines={1}>
-                {label}
-              </AppText>
-            </>
+            <AppText variant="captionStrong" color={colors.textSecondary} numberOfLines={1}>
+              {label}
+            </AppText>
           )}
         </SpringPressable>
         <View style={styles.fields}>{children}</View>

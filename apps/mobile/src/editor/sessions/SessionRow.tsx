@@ -4,6 +4,7 @@ import { AppText } from "@/components/AppText";
 import { IconButton } from "@/components/IconButton";
 import { SpringPressable } from "@/components/SpringPressable";
 import { useI18n } from "@/i18n/useI18n";
+import { layout } from "@/theme/layout";
 import { colors, MIN_TOUCH_SIZE, spacing } from "@/theme/tokens";
 import { formatIsoTime } from "@/time/format";
 import { useNowMs } from "@/time/useNowMs";
@@ -34,6 +35,7 @@ export function SessionRow({ session, isShow, onChange, onRemove }: Props): Reac
     startTime: formatIsoTime(parts.startTime, language),
     endTime: formatIsoTime(parts.endTime, language),
   };
+  const nextDayNote = endsOnNextDay(session) ? t("editorEvents.sessions.nextDay") : undefined;
 
   function renderPart(partName: keyof SessionParts, note?: string): ReactElement {
     const isDate = partName === "date";
@@ -50,11 +52,6 @@ export function SessionRow({ session, isShow, onChange, onRemove }: Props): Reac
         >
           {texts[partName]}
         </AppText>
-        {!!note && (
-          <AppText variant="caption" color={colors.warning}>
-            {note}
-          </AppText>
-        )}
       </SpringPressable>
     );
   }
@@ -63,12 +60,18 @@ export function SessionRow({ session, isShow, onChange, onRemove }: Props): Reac
     <View style={styles.row}>
       <View style={styles.parts}>
         {renderPart("date")}
-        <View style={styles.times}>
-          {renderPart("startTime")}
-          <AppText aria-hidden>–</AppText>
-          {renderPart(
-            "endTime",
-            endsOnNextDay(session) ? t("editorEvents.sessions.nextDay") : undefined,
+        <View style={layout.shrink}>
+          <View style={styles.times}>
+            {renderPart("startTime")}
+            <AppText aria-hidden>–</AppText>
+            {renderPart("endTime", nextDayNote)}
+          </View>
+          {!!nextDayNote && (
+            <View aria-hidden style={styles.note}>
+              <AppText variant="caption" color={colors.warning}>
+                {nextDayNote}
+              </AppText>
+            </View>
           )}
         </View>
       </View>
@@ -98,7 +101,6 @@ const styles = StyleSheet.create({
   row: { flexDirection: "row", alignItems: "center", marginRight: -spacing.md, paddingVertical: 2 },
   parts: { flex: 1, flexDirection: "row", flexWrap: "wrap" },
   times: {
-    maxWidth: "100%",
     flexDirection: "row",
     flexWrap: "wrap",
     alignItems: "center",
@@ -110,6 +112,12 @@ const styles = StyleSheet.create({
     flexDirection: "row",
     alignItems: "center",
     gap: 6,
+  },
+  note: {
+    alignItems: "flex-end",
+    marginTop: -spacing.md,
+    marginBottom: spacing.xs,
+    pointerEvents: "none",
   },
   date: { flexGrow: 1 },
   time: { justifyContent: "center" },
