@@ -47,16 +47,14 @@ test("published hours", async ({ page, app, api, t, captureScreen }) => {
   await captureScreen("calendar-offline");
 });
 
-test("itinerary", async ({ page, app, api, captureScreen }) => {
+test("itinerary", async ({ page, app, api, t, captureScreen }) => {
   await bookmarkEvents(api, TYPICAL_DAY.slice(3), TODAY);
   await app.storeSession();
   await page.goto(`/itinerary/${TODAY}`);
   await captureScreen("itinerary");
   await app.restartOffline();
-  await page.getByRole("heading").hover();
-  await page.mouse.down();
-  await page.mouse.move(160, 60, { steps: 10 });
-  await page.mouse.up();
+  await expect(app.getControl("button", t("itinerary.expand"))).toBeInViewport();
+  await app.pressButton(t("itinerary.expand"));
   await captureScreen("itinerary-offline");
 });
 

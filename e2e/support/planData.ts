@@ -46,3 +46,11 @@ export async function bookmarkEvents(api, rows, date = TOMORROW) {
   }
   return events;
 }
+
+/** Opens the calendar of a member who bookmarked `rows`, and returns their events. */
+export async function openCalendar(app, rows, date = TOMORROW) {
+  const events = await bookmarkEvents(app.api, rows, date);
+  await app.storeSession();
+  await app.page.goto("/calendar");
+  return events;
+}

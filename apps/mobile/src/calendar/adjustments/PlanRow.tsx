@@ -31,6 +31,6 @@ export function PlanRow({ event, detail, children }: Props): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  row: { ...layout.row, flexWrap: "wrap", rowGap: spacing.xs, paddingVertical: spacing.sm },
-  summary: { ...layout.row, flexGrow: 1, flexBasis: 160, gap: spacing.md },
+  row: { ...layout.row, flexWrap: "wrap", rowGap: 6, paddingVertical: 10 },
+  summary: { ...layout.row, flexGrow: 1, flexBasis: "60%", gap: spacing.md },
 });

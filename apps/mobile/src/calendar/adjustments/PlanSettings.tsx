@@ -19,7 +19,7 @@ export function PlanSettings({ editor }: { editor: PlanEditor }): ReactElement {
   const nowMs = useNowMs();
   const position = useUserPosition() ?? undefined;
   const [isPickerOpen, setIsPickerOpen] = useState(false);
-  const { day, plan, updatePlan, openDate } = editor;
+  const { day, plan, editPlan, openDate } = editor;
   const midnightMs = parseParisDateTime(day.date);
   const startMs =
     plan.dayStartMs > midnightMs ? plan.dayStartMs : (plan.visits[0]?.arrivalMs ?? midnightMs);
@@ -27,7 +27,7 @@ export function PlanSettings({ editor }: { editor: PlanEditor }): ReactElement {
 
   function confirmDayStart(time: IsoTime): void {
     setIsPickerOpen(false);
-    updatePlan(() => setDayStart(plan, parseParisDateTime(day.date, time)));
+    editPlan((current) => setDayStart(current, parseParisDateTime(day.date, time)));
   }
 
   function showPublishedHours(): void {
@@ -52,7 +52,7 @@ export function PlanSettings({ editor }: { editor: PlanEditor }): ReactElement {
           <LabeledRow
             label={t("plan.replan")}
             icon="refresh"
-            onPress={() => updatePlan(() => replanFromNow(plan, nowMs, position))}
+            onPress={() => editPlan((current) => replanFromNow(current, nowMs, position))}
           />
         )}
         <LabeledRow

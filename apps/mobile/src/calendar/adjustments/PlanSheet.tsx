@@ -1,4 +1,4 @@
-import type { ReactElement } from "react";
+import { type ReactElement, useState } from "react";
 import { View } from "react-native";
 import { AppText } from "@/components/AppText";
 import { Button } from "@/components/Button";
@@ -8,6 +8,7 @@ import { Sheet } from "@/components/Sheet";
 import { useI18n } from "@/i18n/useI18n";
 import { type FittedPlan, listUnfittedEvents } from "@/itinerary/plan/fittedPlan";
 import { formatPlanSummary } from "@/itinerary/plan/formatPlanSummary";
+import { usePlanStore } from "@/itinerary/plan/planStore";
 import type { Day } from "@/itinerary/plan/useDay";
 import { usePlanUpdate } from "@/itinerary/plan/usePlanUpdate";
 import type { UnscheduledReason } from "@/itinerary/unscheduledEvents";
@@ -29,8 +30,19 @@ export function PlanSheet({ day, plan, onSelectDate, onClose }: Props): ReactEle
   const translator = useI18n();
   const { t } = translator;
   const { updatePlan, isPending } = usePlanUpdate(day.date);
-  const editor: PlanEditor = { day, plan, updatePlan, openDate };
+  const editor: PlanEditor = { day, plan, editPlan, openDate };
+  // Rows keep their initial order, so that a refit does not move a control from under the finger.
+  const [initialEventIds] = useState(() =>
+    [...plan.visits, ...plan.unscheduledEvents].map(({ eventId }) => eventId),
+  );
+  const visits = [...plan.visits].sort(
+    (left, right) => initialEventIds.indexOf(left.eventId) - initialEventIds.indexOf(right.eventId),
+  );
   const entriesBySessionId = new Map(day.publishedEntries.map((entry) => [entry.sessionId, entry]));
+
+  function editPlan(edit: (current: FittedPlan) => FittedPlan): void {
+    updatePlan(() => edit(usePlanStore.getState().plansByDate[day.date] ?? plan));
+  }
 
   function openDate(date: IsoDate): void {
     onClose();
@@ -58,7 +70,7 @@ export function PlanSheet({ day, plan, onSelectDate, onClose }: Props): ReactEle
     },
     {
       title: t("plan.sections.visits"),
-      rows: plan.visits.map((visit) => {
+      rows: visits.map((visit) => {
         const entry = entriesBySessionId.get(visit.sessionId);
         return (
           entry && (

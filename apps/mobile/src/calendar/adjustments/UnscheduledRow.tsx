@@ -9,6 +9,7 @@ import type { UnscheduledReason } from "@/itinerary/unscheduledEvents";
 import { DEFAULT_VISIT_MINUTES } from "@/itinerary/visitWindows";
 import { colors } from "@/theme/tokens";
 import { formatDate, formatTimeRange } from "@/time/format";
+import { MINUTE_MS } from "@/time/parisTime";
 import { useNowMs } from "@/time/useNowMs";
 import { PlanRow } from "./PlanRow";
 import { type PlanEditor, VISIT_STEP_MINUTES } from "./planEditor";
@@ -19,12 +20,12 @@ type Props = { editor: PlanEditor; publishedEntry: DayEntry; reason: Unscheduled
 export function UnscheduledRow({ editor, publishedEntry, reason }: Props): ReactElement {
   const { t, language } = useI18n();
   const nowMs = useNowMs();
-  const { day, plan, updatePlan, openDate } = editor;
+  const { day, plan, editPlan, openDate } = editor;
   const { event, sessionId } = publishedEntry;
   const otherDate = findOtherDate(event, day.date, nowMs);
   const visitMinutes = plan.visitMinutesByEventId[event.id] ?? DEFAULT_VISIT_MINUTES[event.type];
-  const shorterMinutes = (visitMinutes ?? 0) - VISIT_STEP_MINUTES;
-  const lacksTime = reason.kind === "not_enough_time" || reason.kind === "overlaps_fixed_event";
+  const sessionMinutes = (publishedEntry.endMs - publishedEntry.startMs) / MINUTE_MS;
+  const shorterMinutes = Math.min(visitMinutes ?? 0, sessionMinutes) - VISIT_STEP_MINUTES;
 
   function describeReason(): string {
     if (reason.kind !== "overlaps_fixed_event") return t(`plan.reasons.${reason.kind}`);
@@ -42,13 +43,15 @@ export function UnscheduledRow({ editor, publishedEntry, reason }: Props): React
         <Chip
           label={t("plan.restore")}
           aria-label={t("plan.restoreEvent", { title: getLocalizedText(event.title, language) })}
-          onPress={() => updatePlan(() => restoreSession(plan, sessionId, nowMs))}
+          onPress={() => editPlan((current) => restoreSession(current, sessionId, nowMs))}
         />
       )}
-      {lacksTime && shorterMinutes > 0 && (
+      {reason.kind === "not_enough_time" && shorterMinutes > 0 && (
         <Chip
           label={t("plan.tryLength", { duration: formatDuration(shorterMinutes) })}
-          onPress={() => updatePlan(() => setVisitMinutes(plan, event.id, shorterMinutes, nowMs))}
+          onPress={() =>
+            editPlan((current) => setVisitMinutes(current, event.id, shorterMinutes, nowMs))
+          }
         />
       )}
       {otherDate !== undefined && (

@@ -22,7 +22,7 @@ type Props = { editor: PlanEditor; visit: Visit; publishedEntry: DayEntry };
 export function VisitRow({ editor, visit, publishedEntry }: Props): ReactElement {
   const { t, language } = useI18n();
   const nowMs = useNowMs();
-  const { plan, updatePlan } = editor;
+  const { editPlan } = editor;
   const { event, sessionId } = publishedEntry;
   const title = getLocalizedText(event.title, language);
   const minutes = Math.round((visit.endMs - visit.startMs) / MINUTE_MS);
@@ -34,12 +34,12 @@ export function VisitRow({ editor, visit, publishedEntry }: Props): ReactElement
     <Chip
       label={t("plan.skip")}
       aria-label={t("plan.skipEvent", { title })}
-      onPress={() => updatePlan(() => skipSession(plan, sessionId, nowMs))}
+      onPress={() => editPlan((current) => skipSession(current, sessionId, nowMs))}
     />
   );
 
   function changeLength(changeMinutes: number): void {
-    updatePlan(() => setVisitMinutes(plan, event.id, minutes + changeMinutes, nowMs));
+    editPlan((current) => setVisitMinutes(current, event.id, minutes + changeMinutes, nowMs));
   }
 
   function renderControls(): ReactElement | null {
@@ -50,7 +50,7 @@ export function VisitRow({ editor, visit, publishedEntry }: Props): ReactElement
         <Chip
           label={t("plan.reschedule")}
           aria-label={t("plan.rescheduleEvent", { title })}
-          onPress={() => updatePlan(() => rescheduleSession(plan, sessionId, nowMs))}
+          onPress={() => editPlan((current) => rescheduleSession(current, sessionId, nowMs))}
         />
       );
     }

@@ -8,7 +8,8 @@ export const VISIT_STEP_MINUTES = 15;
 export type PlanEditor = {
   day: Day;
   plan: FittedPlan;
-  updatePlan: (computePlan: () => FittedPlan) => void;
+  /** `edit` receives the latest plan, so that edits in quick succession all apply. */
+  editPlan: (edit: (current: FittedPlan) => FittedPlan) => void;
   /** Closes the sheet and shows `date` in the calendar. */
   openDate: (date: IsoDate) => void;
 };

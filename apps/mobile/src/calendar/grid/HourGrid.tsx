@@ -1,11 +1,11 @@
 import { type ReactElement, type ReactNode, useMemo, useRef } from "react";
 import { StyleSheet, View } from "react-native";
-import Animated, { useAnimatedRef, useScrollOffset } from "react-native-reanimated";
+import Animated, { useAnimatedScrollHandler, useSharedValue } from "react-native-reanimated";
 import { AppText } from "@/components/AppText";
 import { useI18n } from "@/i18n/useI18n";
 import type { DayEntry } from "@/itinerary/plan/dayEntries";
 import { layout } from "@/theme/layout";
-import { colors, radius, spacing } from "@/theme/tokens";
+import { applyOpacity, colors, radius, spacing } from "@/theme/tokens";
 import { formatIsoTime, formatTime } from "@/time/format";
 import type { IsoDate } from "@/time/parisTime";
 import { useNowMs } from "@/time/useNowMs";
@@ -15,7 +15,7 @@ import { useGridMetrics } from "./useGridMetrics";
 
 /** The height of the box in which an hour's line, or the now line, is centered. */
 const RULE_HEIGHT = 36;
-const FOCUS_MARGIN_MINUTES = 40;
+const FOCUS_MARGIN_MINUTES = 52;
 const NOW_DOT_SIZE = 10;
 
 type Props = { date: IsoDate; entries: DayEntry[]; footer: ReactNode };
@@ -24,8 +24,9 @@ export function HourGrid({ date, entries, footer }: Props): ReactElement {
   const { t, language } = useI18n();
   const nowMs = useNowMs();
   const { pointsPerMinute, gutterWidth } = useGridMetrics();
-  const scrollRef = useAnimatedRef<Animated.ScrollView>();
-  const scrollOffset = useScrollOffset(scrollRef);
+  const scrollRef = useRef<Animated.ScrollView>(null);
+  const scrollOffset = useSharedValue(0);
+  const handleScroll = useAnimatedScrollHandler((event) => scrollOffset.set(event.contentOffset.y));
   const hasScrolledRef = useRef(false);
   const grid = useMemo(() => computeGridLayout(entries, date), [entries, date]);
   const nowMinute = getGridMinute(nowMs, date);
@@ -48,6 +49,7 @@ export function HourGrid({ date, entries, footer }: Props): ReactElement {
   return (
     <Animated.ScrollView
       ref={scrollRef}
+      onScroll={handleScroll}
       onContentSizeChange={scrollToFocusOnce}
       style={layout.fill}
     >
@@ -107,6 +109,6 @@ const styles = StyleSheet.create({
     borderRadius: radius.pill,
     backgroundColor: colors.accent,
   },
-  nowLine: { flex: 1, height: 1.5, backgroundColor: colors.accent },
+  nowLine: { flex: 1, height: 1.5, backgroundColor: applyOpacity(colors.accent, 0.7) },
   footer: { paddingHorizontal: spacing.lg, paddingBottom: spacing.sm },
 });

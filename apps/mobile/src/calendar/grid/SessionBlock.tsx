@@ -1,6 +1,6 @@
-import { type ReactElement, useState } from "react";
+import type { ReactElement } from "react";
 import { type LayoutRectangle, StyleSheet, View } from "react-native";
-import Animated, { type SharedValue, useAnimatedStyle } from "react-native-reanimated";
+import Animated, { type SharedValue } from "react-native-reanimated";
 import { AppText } from "@/components/AppText";
 import { Icon } from "@/components/Icon";
 import { SpringPressable } from "@/components/SpringPressable";
@@ -14,10 +14,12 @@ import { applyOpacity, colors, eventTypeColors, radius, spacing, typography } fr
 import { formatTime, formatTimeRange } from "@/time/format";
 import type { GridBlock } from "./gridLayout";
 import { useGridMetrics } from "./useGridMetrics";
+import { useStickyStyle } from "./useStickyStyle";
 
 const MIN_WIDE_WIDTH = 150;
 const MIN_ADDRESS_WIDTH = 220;
 const MAX_TITLE_LINES = 4;
+const MIN_VISIBLE_TEXT_HEIGHT = 24;
 
 type Props = {
   block: GridBlock;
@@ -32,14 +34,8 @@ type Props = {
 export function SessionBlock({ block, frame, groupTop, scrollOffset }: Props): ReactElement {
   const { t, language } = useI18n();
   const { scale } = useGridMetrics();
-  const [textHeight, setTextHeight] = useState(frame.height);
   const { x, y, width, height } = frame;
-  const stickyStyle = useAnimatedStyle(() => {
-    const hiddenHeight = scrollOffset.get() - groupTop - y;
-    return {
-      transform: [{ translateY: Math.max(0, Math.min(hiddenHeight, height - textHeight)) }],
-    };
-  });
+  const stickyStyle = useStickyStyle(scrollOffset, groupTop + y, height - MIN_VISIBLE_TEXT_HEIGHT);
 
   const { entry, hasOverlap } = block;
   const { event } = entry;
@@ -72,10 +68,7 @@ export function SessionBlock({ block, frame, groupTop, scrollOffset }: Props): R
       ]}
     >
       <View style={[layout.fill, !isCancelled && { backgroundColor: applyOpacity(color, 0.13) }]}>
-        <Animated.View
-          style={[styles.text, stickyStyle]}
-          onLayout={({ nativeEvent }) => setTextHeight(nativeEvent.layout.height)}
-        >
+        <Animated.View style={[styles.text, stickyStyle]}>
           <View style={styles.titleRow}>
             {isWide && (
               <View style={styles.typeIcon}>

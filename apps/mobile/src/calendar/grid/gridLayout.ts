@@ -4,7 +4,13 @@ import { getParisDate, getParisMinuteOfDay, type IsoDate, MINUTE_MS } from "@/ti
 /** Wall-clock minutes from the day's midnight; above 1440 on the next day. */
 type MinuteRange = { startMinute: number; endMinute: number };
 
-export type GridBlock = MinuteRange & { entry: DayEntry; columnIndex: number; hasOverlap: boolean };
+export type GridBlock = MinuteRange & {
+  entry: DayEntry;
+  columnIndex: number;
+  /** A block widens over the free columns to its right. */
+  columnSpan: number;
+  hasOverlap: boolean;
+};
 
 /** Blocks that share rows, directly or through other blocks, and so divide the width. */
 export type BlockGroup = MinuteRange & { blocks: GridBlock[]; columnCount: number };
@@ -12,7 +18,7 @@ export type BlockGroup = MinuteRange & { blocks: GridBlock[]; columnCount: numbe
 export type GridLayout = MinuteRange & { groups: BlockGroup[] };
 
 /** A shorter session is drawn at this length, which fits two lines of text and a touch target. */
-export const MIN_BLOCK_MINUTES = 36;
+export const MIN_BLOCK_MINUTES = 35;
 
 const DEFAULT_RANGE: MinuteRange = { startMinute: 7 * 60, endMinute: 24 * 60 };
 
@@ -29,7 +35,7 @@ function createBlock(entry: DayEntry, activeEntries: DayEntry[], date: IsoDate):
     activeEntries.some(
       (other) => other !== entry && other.startMs < entry.endMs && entry.startMs < other.endMs,
     );
-  return { entry, startMinute, endMinute, columnIndex: 0, hasOverlap };
+  return { entry, startMinute, endMinute, columnIndex: 0, columnSpan: 1, hasOverlap };
 }
 
 /** Active before cancelled, then short before long: all-day openings never hide a show. */
@@ -40,15 +46,25 @@ function compareColumnPriority(left: GridBlock, right: GridBlock): number {
   );
 }
 
+/** Returns the column indexes of the `others` that share a row with `block`. */
+function listOccupiedIndexes(block: GridBlock, others: GridBlock[]): number[] {
+  return others
+    .filter((other) => other.startMinute < block.endMinute && block.startMinute < other.endMinute)
+    .map(({ columnIndex }) => columnIndex);
+}
+
 function assignColumns(group: BlockGroup): void {
-  const assignedBlocks: GridBlock[] = [];
-  for (const block of [...group.blocks].sort(compareColumnPriority)) {
-    const occupiedIndexes = assignedBlocks
-      .filter((other) => other.startMinute < block.endMinute && block.startMinute < other.endMinute)
-      .map(({ columnIndex }) => columnIndex);
+  const blocks = [...group.blocks].sort(compareColumnPriority);
+  for (const [index, block] of blocks.entries()) {
+    const occupiedIndexes = listOccupiedIndexes(block, blocks.slice(0, index));
     while (occupiedIndexes.includes(block.columnIndex)) block.columnIndex++;
     group.columnCount = Math.max(group.columnCount, block.columnIndex + 1);
-    assignedBlocks.push(block);
+  }
+  for (const block of blocks) {
+    const rightIndexes = listOccupiedIndexes(block, blocks).filter(
+      (index) => index > block.columnIndex,
+    );
+    block.columnSpan = Math.min(group.columnCount, ...rightIndexes) - block.columnIndex;
   }
 }
 

@@ -6,7 +6,7 @@ export const BLOCK_GAP = 3;
 
 const MAX_SCALE = 2;
 const GUTTER_WIDTH = 56;
-const MIN_COLUMN_WIDTH = 100;
+const MIN_COLUMN_WIDTH = 90;
 
 type GridMetrics = {
   /** The system's text scale, which every other value follows. */

@@ -1,6 +1,8 @@
 export const en = {
   title: "Itinerary",
   summary: "{{count}} stops · about {{duration}} of travel",
+  expand: "Show all steps",
+  collapse: "Show the map",
   stop: "Stop {{number}}: {{title}}, {{hours}}",
   arriveBy: "arrive by {{time}}",
   metro: "Metro",
@@ -31,6 +33,8 @@ export const en = {
 export const fr: typeof en = {
   title: "Itinéraire",
   summary: "{{count}} étapes · environ {{duration}} de trajet",
+  expand: "Afficher toutes les étapes",
+  collapse: "Afficher la carte",
   stop: "Étape {{number}}\u00a0: {{title}}, {{hours}}",
   arriveBy: "arrivée à {{time}}",
   metro: "Métro",
@@ -47,7 +51,7 @@ export const fr: typeof en = {
   direction_other: "Direction {{terminus}} · {{count}}\u00a0arrêts",
   alight: "Descendez à {{station}}",
   walkFromStation: "Puis {{minutes}}\u00a0min à pied",
-  late: "{{duration}} de\u00a0retard",
+  late: "retard {{duration}}",
   notEnoughTime: "Trop juste\u00a0: vous avez {{duration}}.",
   overlap: "Trop juste\u00a0: ces horaires se chevauchent.",
   nightWarning: "Le métro peut être fermé entre 1\u00a0h et 5\u00a0h\u00a030.",

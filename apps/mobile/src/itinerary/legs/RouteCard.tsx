@@ -99,6 +99,6 @@ const styles = StyleSheet.create({
   selectedCard: { borderColor: colors.text },
   summary: { ...layout.row, minHeight: MIN_TOUCH_SIZE, paddingVertical: spacing.sm },
   badges: { flexDirection: "row", minWidth: 24, gap: 2 },
-  duration: { maxWidth: "34%", alignItems: "flex-end" },
+  duration: { maxWidth: "42%", alignItems: "flex-end" },
   lateness: { textAlign: "right" },
 });

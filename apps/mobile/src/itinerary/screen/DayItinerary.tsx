@@ -1,9 +1,10 @@
 import BottomSheet, { BottomSheetScrollView } from "@gorhom/bottom-sheet";
-import { type ReactElement, useMemo, useState } from "react";
+import { type ReactElement, useEffect, useMemo, useState } from "react";
 import { StyleSheet, useWindowDimensions, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { AppText } from "@/components/AppText";
 import { BackButton } from "@/components/BackButton";
+import { IconButton } from "@/components/IconButton";
 import { InlineAlert } from "@/components/InlineAlert";
 import { OfflineBanner } from "@/components/OfflineBanner";
 import { ParisTimeNote } from "@/components/ParisTimeNote";
@@ -31,6 +32,8 @@ export function DayItinerary({ day }: { day: Day }): ReactElement {
   const snapPoints = useMemo(() => [collapsedHeight, "100%"], [collapsedHeight]);
   const { hasFailed, onLoad, onLoadError } = useMapLoadState();
   const [selectedKinds, setSelectedKinds] = useState<Record<string, RouteKind>>({});
+  const [isExpanded, setIsExpanded] = useState(false);
+  useEffect(() => setIsExpanded(hasFailed), [hasFailed]);
   const { stops } = day;
   const legs = useMemo(
     () =>
@@ -60,23 +63,32 @@ export function DayItinerary({ day }: { day: Day }): ReactElement {
       </View>
       <BottomSheet
         {...SHEET_APPEARANCE}
-        index={hasFailed ? 1 : 0}
+        index={isExpanded ? 1 : 0}
+        onChange={(index) => setIsExpanded(index === 1)}
         snapPoints={snapPoints}
         topInset={topInset}
         enableDynamicSizing={false}
         animateOnMount={false}
       >
+        <View style={styles.header}>
+          {" "}
+          <View style={layout.fill}>
+            <AppText variant="title">
+              {capitalizeText(formatDate(day.date, "long", language))}
+            </AppText>
+            <AppText variant="caption" color={colors.textMuted}>
+              {t("itinerary.summary", { count: stops.length, duration })}
+            </AppText>
+            <ParisTimeNote timeMs={parseParisDateTime(day.date, "12:00")} />
+          </View>
+          <IconButton
+            icon={isExpanded ? "chevron-down" : "chevron-up"}
+            label={t(isExpanded ? "itinerary.collapse" : "itinerary.expand")}
+            onPress={() => setIsExpanded(!isExpanded)}
+          />
+        </View>
         <BottomSheetScrollView>
           <View style={[styles.content, { paddingBottom: insets.bottom + spacing.xl }]}>
-            <View>
-              <AppText variant="title">
-                {capitalizeText(formatDate(day.date, "long", language))}
-              </AppText>
-              <AppText variant="caption" color={colors.textMuted}>
-                {t("itinerary.summary", { count: stops.length, duration })}
-              </AppText>
-              <ParisTimeNote timeMs={parseParisDateTime(day.date, "12:00")} />
-            </View>
             {hasFailed && <InlineAlert severity="info" message={t("itinerary.mapFailed")} />}
             {unfittedCount > 0 && (
               <InlineAlert severity="info" message={t("plan.unfitted", { count: unfittedCount })} />
@@ -104,5 +116,6 @@ const styles = StyleSheet.create({
     paddingHorizontal: spacing.lg,
     paddingTop: spacing.md,
   },
+  header: { ...layout.row, paddingHorizontal: spacing.lg, paddingBottom: spacing.sm },
   content: { gap: spacing.sm, paddingHorizontal: spacing.lg },
 });

@@ -31,11 +31,11 @@ export function StopRow({ stop, number }: { stop: DayEntry; number: number }): R
           <AppText variant="headline" numberOfLines={2}>
             {title}
           </AppText>
+          <AppText variant="caption" color={colors.textSecondary}>
+            {hours}
+          </AppText>
           <AppText variant="caption" color={colors.textMuted}>
-            <AppText variant="caption" color={colors.textSecondary}>
-              {hours}
-            </AppText>
-            {` · ${stop.event.address}`}
+            {stop.event.address}
           </AppText>
         </View>
         <Icon name="chevron-forward" size={16} color={colors.textMuted} />
