@@ -57,7 +57,7 @@ export const fr: typeof en = {
   nightWarning: "Le métro peut être fermé entre 1\u00a0h et 5\u00a0h\u00a030.",
   estimates: "Les durées sont estimées, hors attente et perturbations.",
   mapFailed: "La carte ne s’affiche pas. Tous vos trajets figurent ci-dessous.",
-  empty: "Pas d’itinéraire ce jour-là",
+  empty: "Aucun itinéraire pour cette journée",
   emptyMessage: "Enregistrez deux événements le même jour pour voir le trajet qui les relie.",
   openCalendar: "Ouvrir l’agenda",
 };
