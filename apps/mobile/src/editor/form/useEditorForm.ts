@@ -6,7 +6,7 @@ import {
 } from "@tanstack/react-form";
 import { useMutation } from "@tanstack/react-query";
 import { randomUUID } from "expo-crypto";
-import { useRef, useState } from "react";
+import { useEffect, useEffectEvent, useRef, useState } from "react";
 import { Keyboard } from "react-native";
 import { useIsOffline } from "@/api/connectivity";
 import { getErrorBody } from "@/api/errors";
@@ -87,13 +87,6 @@ export function useEditorForm<Values>(options: Options<Values>): EditorForm<Valu
   const api: FormApi<Values> = useForm({
     defaultValues: restoredForm?.values ?? initialValues,
     onSubmitMeta: "save" as SubmitAction,
-    listeners: {
-      onChange: () => {
-        if (request.isError) request.reset();
-        if (isDeepEqual(api.state.values, initialValues)) deleteUnsavedForm(path);
-        else persistForm();
-      },
-    },
     onSubmit: ({ value: values, meta: action }) => {
       if (!validateFields(action)) return;
       persistForm();
@@ -112,6 +105,23 @@ export function useEditorForm<Values>(options: Options<Values>): EditorForm<Valu
       setFieldErrors(api, parseServerFieldErrors(getErrorBody(error).fieldErrors ?? {})),
     onSettled: invalidateEditorLists,
   });
+
+  const handleValuesChange = useEffectEvent(() => {
+    if (request.isError) request.reset();
+    if (isDeepEqual(api.state.values, initialValues)) deleteUnsavedForm(path);
+    else persistForm();
+  });
+
+  // The `listeners` option would keep calling the first render's closure.
+  useEffect(() => {
+    let previousValues = api.state.values;
+    const subscription = api.store.subscribe(({ values }) => {
+      if (values === previousValues) return;
+      previousValues = values;
+      handleValuesChange();
+    });
+    return () => subscription.unsubscribe();
+  }, [api]);
 
   function persistForm(): void {
     const { values } = api.state;
