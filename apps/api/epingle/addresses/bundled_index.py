@@ -1,4 +1,4 @@
-"""The streets and venues in `data/`, which a migration loads."""
+"""The streets, venues and metro stations in `data/`, which a migration loads."""
 
 import csv
 
@@ -10,6 +10,7 @@ from epingle.addresses.models import AddressEntry
 from epingle.addresses.points import AddressPoint
 from epingle.addresses.vocabulary import DATA_DIRECTORY
 
+FILE_NAMES = ("streets.csv", "venues.csv", "stations.csv")
 # Starts a point whose position is an estimate instead of the register's.
 ESTIMATE_MARKER = "~"
 
@@ -39,6 +40,6 @@ def load_bundled_index(connection: Connection) -> None:
     connection.execute(delete(AddressEntry).where(~AddressEntry.is_imported))
     connection.execute(
         insert(AddressEntry).on_conflict_do_nothing(),
-        read_bundled_rows("streets.csv") + read_bundled_rows("venues.csv"),
+        [row for file_name in FILE_NAMES for row in read_bundled_rows(file_name)],
     )
     connection.execute(text("ANALYZE address_entries"))

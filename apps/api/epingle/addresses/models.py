@@ -7,7 +7,7 @@ from epingle.database import Base
 
 
 class AddressEntry(Base):
-    """A street with its known house numbers, or a venue with its single address."""
+    """A street with its known house numbers, a venue with its address, or a metro station."""
 
     __tablename__ = "address_entries"
     __table_args__ = (
@@ -28,3 +28,7 @@ class AddressEntry(Base):
     # Each `AddressPoint` is stored, and read back, as a JSON array.
     points: Mapped[list[AddressPoint]] = mapped_column(JSONB, deferred_raiseload=True)
     search_keys: Mapped[list[str]] = mapped_column(deferred_raiseload=True)
+
+    @property
+    def is_station(self) -> bool:
+        return self.street.startswith("Métro ")

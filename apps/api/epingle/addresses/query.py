@@ -9,6 +9,7 @@ from epingle.addresses.points import NO_HOUSE_NUMBER
 from epingle.addresses.vocabulary import (
     COMPLEMENT_WORDS,
     HOUSE_NUMBER_SUFFIXES,
+    METRO_WORD,
     NEIGHBORHOODS,
     OTHER_CITIES,
     STREET_TYPES,
@@ -22,8 +23,8 @@ from epingle.paris import is_paris_postcode
 ANY_STREET_TYPE = "|".join(sorted(STREET_TYPES))
 ANY_OTHER_CITY = "|".join(sorted(OTHER_CITIES))
 ORDINAL_ENDING = "(?:e|em|eme|ieme|er|ere|th|st|nd|rd)"
-# The word after one of these is part of a name: "rue de Lyon", "rue de la Cité".
-NAME_PREFIX_WORDS = STREET_TYPES | {"d", "de", "des", "du", "l", "la"}
+# The word after one of these is part of a name: "rue de Lyon", "rue de la Cité", "métro Rome".
+NAME_PREFIX_WORDS = STREET_TYPES | {"d", "de", "des", "du", "l", "la", METRO_WORD}
 OUTSIDE_NAME = "".join(rf"(?<!\b{word} )" for word in sorted(NAME_PREFIX_WORDS))
 
 # Applied in order to the normalized text.
@@ -35,6 +36,11 @@ REWRITES = [
         # Regnal numbers: "François 1", "George 5".
         (r"\b(cours albert|(?:place|rue) francois|avenue pierre) (?:1 er|1|i)\b", r"\1 premier"),
         (r"\bavenue georges? 5\b", "avenue george v"),
+        (r"\bpont alexandre 3\b", "pont alexandre iii"),
+        # Postal names of suburban districts.
+        (r"\b(?:la )?plaine(?= saint denis\b)|\bparis la defense\b", ""),
+        # Other ways to name a station: "station de métro", "metro station", "M° Bastille".
+        (r"\bstation (?:de )?metro\b|\bmetro station\b|^mo?(?= [a-z])", METRO_WORD),
         # Numbers that are not house numbers: "2e étage", "code 1234", "cedex 08".
         (rf"\b(?:\d+ ?{ORDINAL_ENDING}?|premier|first|ground) (?=etage|floor)", ""),
         (rf"\b(bp|cs|digicode|code|etage|floor|sortie) \d+\b(?! (?:{ANY_STREET_TYPE}) )", r"\1"),

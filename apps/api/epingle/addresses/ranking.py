@@ -1,6 +1,7 @@
 """Scoring of an index entry against a query. One exactly matched word scores 1."""
 
 import math
+from itertools import pairwise
 
 from epingle.addresses.matching import (
     EXACT_SIMILARITY,
@@ -9,23 +10,28 @@ from epingle.addresses.matching import (
     remove_matched_words,
 )
 from epingle.addresses.models import AddressEntry
-from epingle.addresses.query import AddressQuery, StreetPhrase
+from epingle.addresses.query import AddressQuery, StreetPhrase, remove_complement
 from epingle.addresses.vocabulary import (
+    METRO_WORD,
     PARIS,
     STOP_WORDS,
     STREET_TYPES,
     Words,
     find_town_keyword,
+    split_at_metro,
     split_street_type,
     split_words,
 )
 
-TOWN_BONUS = 0.8
+METRO_BONUS = 2.0
+TOWN_WORD_WEIGHT = 0.8
 STREET_TYPE_BONUS = 0.5
 POSTCODE_BONUS = 0.45
 PARIS_BONUS = 0.25
 VENUE_NAME_BONUS = 0.2
 HOUSE_NUMBER_BONUS = 0.15
+STATION_NAME_BONUS = 0.1
+FALLBACK_STATION_WEIGHT = 0.05
 STREET_LENGTH_WEIGHT = 0.01
 MISSING_WORD_PENALTY = 0.2
 UNMATCHED_WORD_PENALTY = 0.3
@@ -41,8 +47,16 @@ def is_minor_word(word: str, *, ends_with_name: bool) -> bool:
     )
 
 
-def is_town_named(query: AddressQuery, town: str, name_words: Words) -> bool:
-    return find_town_keyword(town) in remove_matched_words(query.words, name_words)
+def score_town(query: AddressQuery, town: str, name_words: Words) -> float:
+    """Score the words of `town` that the query contains in addition to `name_words`."""
+    keyword = find_town_keyword(town)
+    other_words = remove_matched_words(query.words, name_words)
+    # After "de", a town is part of a street name: "rue de Montreuil, Vincennes".
+    is_named = keyword in other_words and any(
+        word == keyword and previous_word != "de"
+        for previous_word, word in pairwise(("", *query.words))
+    )
+    return match_name(other_words, split_words(town)).similarity if is_named else 0
 
 
 def score_name(
@@ -59,8 +73,8 @@ def score_name(
     is_paris_entry = entry.town == PARIS
     has_postcode = not query.postcodes.isdisjoint(entry.postcodes)
     has_locality = has_postcode or (is_paris_entry and query.is_in_paris)
-    has_suburb = not is_paris_entry and is_town_named(query, entry.town, name_words)
-    if (query.postcodes or query.is_in_paris) and not (has_locality or has_suburb):
+    town_score = 0 if is_paris_entry else score_town(query, entry.town, name_words)
+    if (query.postcodes or query.is_in_paris) and not (has_locality or town_score):
         return None
 
     unmatched_words = remove_matched_words(
@@ -82,7 +96,7 @@ def score_name(
         match.similarity
         - MISSING_WORD_PENALTY * match.missing_word_count
         - UNMATCHED_WORD_PENALTY * len(unmatched_words)
-        + TOWN_BONUS * has_suburb
+        + TOWN_WORD_WEIGHT * town_score
         + POSTCODE_BONUS * has_postcode
         + PARIS_BONUS * is_paris_entry
     )
@@ -115,14 +129,37 @@ def score_venue(query: AddressQuery, entry: AddressEntry, name: str) -> float | 
         other_words = remove_matched_words(query.words, street_words)
         is_named = match_name(other_words, name_words).has_last_word
         return score + (VENUE_NAME_BONUS if is_named else -VENUE_NAME_BONUS)
-    score = score_name(query, entry, query.words, name_words, optional_words=street_words)
+    typed_words, _ = split_at_metro(query.words)
+    score = score_name(query, entry, typed_words, name_words, optional_words=street_words)
+    if score is None or match_name(typed_words, name_words).missing_word_count:
+        return score
+    # A complete name scores the same in a suburb as in Paris.
+    return score + VENUE_NAME_BONUS + PARIS_BONUS * (entry.town != PARIS)
+
+
+def score_station(query: AddressQuery, entry: AddressEntry) -> float | None:
+    """Score a station only if the query contains `METRO_WORD` or is exactly its name."""
+    _, name_words = split_at_metro(split_words(entry.street))
+    has_metro_word = METRO_WORD in query.words
+    is_exact_name = query.words == name_words and not query.number
+    if query.is_full_address or not (has_metro_word or is_exact_name):
+        return None
+    words_before, words_after = split_at_metro(query.words)
+    typed_words = remove_complement(words_after or words_before)
+    score = score_name(query, entry, typed_words, name_words, optional_words=())
     if score is None:
         return None
-    return score + VENUE_NAME_BONUS * (not match_name(query.words, name_words).missing_word_count)
+    score += STATION_NAME_BONUS * (typed_words == name_words)
+    # Any other match outranks the station in "place des Vosges, métro Bastille" and "rue du Bac".
+    if words_before and (words_after or (is_exact_name and name_words[0] in STREET_TYPES)):
+        return score * FALLBACK_STATION_WEIGHT
+    return score + METRO_BONUS * has_metro_word
 
 
 def score_entry(query: AddressQuery, entry: AddressEntry) -> float | None:
     """Return the entry's best score, or None if it does not match `query`."""
+    if entry.is_station:
+        return score_station(query, entry)
     if entry.venue_names:
         scores = [score_venue(query, entry, name) for name in entry.venue_names]
     else:

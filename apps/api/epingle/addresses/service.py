@@ -65,7 +65,7 @@ def locate_entry(
     query: AddressQuery, entry: AddressEntry, matches: Matches
 ) -> tuple[AddressPoint, bool]:
     """Return the point for the query, and whether the index holds that exact address."""
-    if entry.venue_names:
+    if entry.venue_names or entry.is_station:
         return matches[entry][0], True
     if query.number:
         points = collect_street_points(entry, matches)

@@ -8,6 +8,7 @@ from pathlib import Path
 from epingle.text import normalize_search_text
 
 PARIS = "Paris"
+METRO_WORD = "metro"
 DATA_DIRECTORY = Path(__file__).parent / "data"
 VOCABULARY = tomllib.loads((DATA_DIRECTORY / "vocabulary.toml").read_text(encoding="utf-8"))
 
@@ -44,6 +45,12 @@ def split_words(text: str) -> Words:
 def split_street_type(words: Words) -> tuple[str | None, Words]:
     """Separate a leading street type, such as "rue", from the name."""
     return (words[0], words[1:]) if words and words[0] in STREET_TYPES else (None, words)
+
+
+def split_at_metro(words: Words) -> tuple[Words, Words]:
+    """Return the words before and after `METRO_WORD`. Without it, all words come before."""
+    index = words.index(METRO_WORD) if METRO_WORD in words else len(words)
+    return words[:index], words[index + 1 :]
 
 
 def remove_stop_words(words: Words) -> Words:

@@ -1,6 +1,6 @@
 import pytest
 
-from epingle.addresses.bundled_index import load_bundled_index, read_bundled_rows
+from epingle.addresses.bundled_index import FILE_NAMES, load_bundled_index, read_bundled_rows
 from epingle.paris import is_paris_position, is_paris_postcode
 from tests.addresses.helpers import import_records, search_addresses
 
@@ -12,7 +12,7 @@ def test_bundled_file_has_enough_distinct_entries(file_name, min_count):
     assert len(ids) == len(set(ids)) >= min_count
 
 
-@pytest.mark.parametrize("file_name", ["streets.csv", "venues.csv"])
+@pytest.mark.parametrize("file_name", FILE_NAMES)
 def test_bundled_points_are_in_the_covered_area(file_name):
     points = [point for row in read_bundled_rows(file_name) for point in row["points"]]
 
@@ -23,6 +23,14 @@ def test_bundled_points_are_in_the_covered_area(file_name):
     ]
 
     assert outside_points == []
+
+
+def test_every_venue_street_is_a_bundled_street():
+    streets = {(row["street"], row["town"]) for row in read_bundled_rows("streets.csv")}
+
+    venue_streets = {(row["street"], row["town"]) for row in read_bundled_rows("venues.csv")}
+
+    assert venue_streets - streets == set()
 
 
 async def test_reloading_bundled_index_keeps_imported_street(context, tmp_path):

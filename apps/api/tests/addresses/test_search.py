@@ -31,6 +31,14 @@ from tests.addresses.helpers import import_records, search_addresses, search_lab
         ("rue des Rosiers", "Rue des Rosiers"),
         ("rue des rosiers st ouen", "Rue des Rosiers, Saint-Ouen-sur-Seine"),
         ("12 rue Hoche 93507 Pantin cedex", "12 rue Hoche, Pantin"),
+        ("12 rue de Montreuil, Vincennes", "12 rue de Montreuil, Vincennes"),
+        ("12 rue de Vincennes, Montreuil", "12 rue de Vincennes, Montreuil"),
+        ("125 avenue de Paris, St Mandé", "125 avenue de Paris, Saint-Mandé"),
+        ("12 rue du Landy, La Plaine Saint-Denis", "12 rue du Landy, Saint-Denis"),
+        ("parvis de la Défense, Paris La Défense", "Parvis de la Défense, Puteaux"),
+        ("pont Alexandre 3", "Pont Alexandre III"),
+        ("pte Brancion", "Porte Brancion"),
+        ("square Villemin", "Jardin Villemin, Rue des Récollets"),
     ],
 )
 async def test_search_accepts_typed_forms(context, text, expected_address):
@@ -85,6 +93,14 @@ async def test_search_returns_nothing_for_another_city(context, text):
 @pytest.mark.parametrize("text", ["64 rue de Turenne, Pantin", "64 rue de Turenne 93500"])
 async def test_search_returns_no_paris_street_for_a_suburb(context, text):
     assert await search_labels(context, text) == []
+
+
+@pytest.mark.parametrize("text", ["avenue Victor Hugo", "90 rue Danton", "place de la République"])
+async def test_search_ranks_paris_before_suburbs_when_no_town_is_typed(context, text):
+    first, second, *_ = await search_addresses(context, text)
+
+    assert first.postcode.startswith("75")
+    assert second.address.startswith(f"{first.address}, ")
 
 
 async def test_search_returns_no_street_that_only_shares_a_first_name(context):
