@@ -7,12 +7,12 @@ const BACKGROUND_COLOR = "#0D0C0E";
 const PERMISSION_TEXTS = {
   en: {
     NSLocationWhenInUseUsageDescription:
-      "Your position shows on the map and starts your directions. Épingle never stores it.",
+      "Your position shows on the map and starts your directions. It is never sent to Épingle.",
     NSPhotoLibraryUsageDescription: "Editors choose posters and logos from their photos.",
   },
   fr: {
     NSLocationWhenInUseUsageDescription:
-      "Votre position s’affiche sur la carte et sert de départ à vos trajets. Épingle ne la conserve jamais.",
+      "Votre position s’affiche sur la carte et sert de départ à vos trajets. Elle n’est jamais transmise à Épingle.",
     NSPhotoLibraryUsageDescription: "La rédaction choisit affiches et logos parmi ses photos.",
   },
 };

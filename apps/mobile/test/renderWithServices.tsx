@@ -74,6 +74,7 @@ export function renderWithServices(element, options = {}) {
       <QueryClientProvider client={queryClient}>{children}</QueryClientProvider>
     </ServicesContext>
   );
-  render(element, { wrapper });
+  // A string outside <Text> is an error on a phone, and a browser hides it.
+  render(element, { wrapper, unstable_validateStringsRenderedWithinText: true });
   return services;
 }

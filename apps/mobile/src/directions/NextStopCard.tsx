@@ -14,7 +14,7 @@ import { LineBadge } from "@/metro/LineBadge";
 import { layout } from "@/theme/layout";
 import { colors, radius, spacing } from "@/theme/tokens";
 import { formatTime } from "@/time/format";
-import { getParisDate } from "@/time/parisTime";
+import { addCalendarDays, getParisDate } from "@/time/parisTime";
 import { useNowMs } from "@/time/useNowMs";
 import { DirectionsSheet } from "./DirectionsSheet";
 import { findNextStop, type NextStop } from "./findNextStop";
@@ -35,10 +35,15 @@ export function NextStopCard(): ReactElement {
   const { t, language } = translator;
   const nowMs = useNowMs();
   const userPosition = useUserPosition();
-  const { stops } = useDay(useEntriesByDate(), getParisDate(nowMs));
+  const entriesByDate = useEntriesByDate();
+  const today = useDay(entriesByDate, getParisDate(nowMs));
+  // Yesterday's plan can hold a visit after midnight.
+  const yesterday = useDay(entriesByDate, addCalendarDays(today.date, -1));
   const nextStop = useMemo(
-    () => findNextStop(stops, userPosition, nowMs),
-    [stops, userPosition, nowMs],
+    () =>
+      findNextStop(yesterday.stops, userPosition, nowMs) ??
+      findNextStop(today.stops, userPosition, nowMs),
+    [yesterday, today, userPosition, nowMs],
   );
   // The sheet keeps its stop when the clock moves the card on to the following one.
   const [openedStop, setOpenedStop] = useState<NextStop | null>(null);

@@ -71,7 +71,6 @@ export function DayItinerary({ day }: { day: Day }): ReactElement {
         animateOnMount={false}
       >
         <View style={styles.header}>
-          {" "}
           <View style={layout.fill}>
             <AppText variant="title">
               {capitalizeText(formatDate(day.date, "long", language))}
