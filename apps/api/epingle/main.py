@@ -1,11 +1,14 @@
 """The application factory."""
 
+import sys
 from collections.abc import AsyncIterator
 from contextlib import asynccontextmanager
 
 from fastapi import FastAPI
+from pydantic import ValidationError
 from sqlalchemy.ext.asyncio import async_sessionmaker
 from starlette.middleware.body_limit import RequestBodyLimitMiddleware
+from uvicorn.config import STARTUP_FAILURE
 
 from epingle.access_log import install_access_log_filter
 from epingle.addresses.router import router as addresses_router
@@ -66,10 +69,19 @@ async def lifespan(app: FastAPI) -> AsyncIterator[None]:
     await context.engine.dispose()
 
 
+def load_settings() -> Settings:
+    try:
+        return Settings()
+    except ValidationError as error:
+        print(error, file=sys.stderr)
+        # With any other exit code, uvicorn's supervisor restarts the worker indefinitely.
+        sys.exit(STARTUP_FAILURE)
+
+
 def create_app(
     settings: Settings | None = None, *, mailer: Mailer | None = None, clock: Clock | None = None
 ) -> FastAPI:
-    settings = settings or Settings()
+    settings = settings or load_settings()
     engine = create_database_engine(settings.database_url)
     app = FastAPI(
         title="Épingle API",

@@ -1,6 +1,8 @@
 import pytest
 from pydantic import ValidationError
+from uvicorn.config import STARTUP_FAILURE
 
+from epingle.main import create_app
 from epingle.settings import Settings
 
 
@@ -15,3 +17,13 @@ def test_missing_jwt_secret_is_rejected(settings, monkeypatch):
 
     with pytest.raises(ValidationError, match="jwt_secret"):
         Settings(**settings.model_dump(exclude={"jwt_secret"}))
+
+
+def test_weak_jwt_secret_exits_with_the_code_that_stops_uvicorn(monkeypatch, capsys):
+    monkeypatch.setenv("JWT_SECRET", "short")
+
+    with pytest.raises(SystemExit) as exit_info:
+        create_app()
+
+    assert exit_info.value.code == STARTUP_FAILURE
+    assert "JWT_SECRET must have at least 32" in capsys.readouterr().err
