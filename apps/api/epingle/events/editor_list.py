@@ -39,7 +39,7 @@ async def build_search_condition(db_session: AsyncSession, search_text: str) -> 
 async def list_event_rows(
     db_session: AsyncSession, condition: ColumnElement[bool], query: EditorEventQuery
 ) -> list[EditorEventRow]:
-    order = (Event.updated_at.desc(), Event.id)
+    order = (Event.updated_at.desc(), Event.id.desc())
     page_ids = select(Event.id).where(condition).order_by(*order)
     rows = await db_session.execute(
         select(

@@ -2,7 +2,7 @@ from datetime import datetime
 from typing import Literal, get_args
 from uuid import UUID, uuid4
 
-from sqlalchemy import BigInteger, CheckConstraint, ForeignKey, Numeric, Text
+from sqlalchemy import BigInteger, CheckConstraint, ForeignKey, Index, Numeric, Text
 from sqlalchemy.orm import Mapped, mapped_column, relationship
 
 from epingle.brands.models import Brand
@@ -34,6 +34,7 @@ class Event(Base):
             "status = 'draft' OR (poster_url IS NOT NULL AND lat IS NOT NULL)",
             name="public_event_is_complete",
         ),
+        Index(None, "updated_at", "id"),
     )
 
     id: Mapped[UUID] = mapped_column(primary_key=True, default=uuid4)
@@ -55,7 +56,7 @@ class Event(Base):
     postcode: Mapped[str | None]
     description_en: Mapped[str]
     description_fr: Mapped[str | None]
-    status: Mapped[EventStatus] = mapped_column(Text)
+    status: Mapped[EventStatus] = mapped_column(Text, index=True)
     updated_at: Mapped[datetime]
 
     # `record_public_change` maintains the next five columns; a draft keeps their defaults.
