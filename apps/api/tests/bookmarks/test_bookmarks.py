@@ -92,7 +92,8 @@ async def test_limit_holds_under_concurrent_puts(context, member_client, monkeyp
 
     responses = await asyncio.gather(*map(member_client.put, urls[17:]))
 
-    assert sorted(response.status_code for response in responses) == [204] * 3 + [422] * 5
+    error_codes = [response.json()["code"] for response in responses if response.status_code == 422]
+    assert error_codes == ["bookmark_limit_reached"] * 5
     assert len(await fetch_bookmarks(member_client)) == 20
 
 
