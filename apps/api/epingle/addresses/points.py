@@ -10,7 +10,8 @@ NO_HOUSE_NUMBER = 0
 # At the latitude of Paris.
 METERS_PER_LAT_DEGREE = 111_200
 METERS_PER_LNG_DEGREE = 73_200
-MAX_INTERSECTION_GAP_METERS = 100
+# House numbers often stop well short of a junction.
+MAX_INTERSECTION_GAP_METERS = 250
 # Bounds the pairs of points that are compared for two long streets.
 MAX_SAMPLE_COUNT = 100
 
@@ -48,12 +49,12 @@ def find_center(points: Sequence[AddressPoint], postcodes: frozenset[str]) -> Ad
 def find_intersection(
     points: Sequence[AddressPoint], other_points: Sequence[AddressPoint]
 ) -> AddressPoint | None:
-    """Return the unnumbered point of a street nearest to another, or None if they do not meet."""
+    """Return the midpoint of two streets' closest points, or None if the streets do not meet."""
     samples = [street[:: len(street) // MAX_SAMPLE_COUNT + 1] for street in (points, other_points)]
     point, other_point = min(product(*samples), key=lambda pair: compute_distance_meters(*pair))
     if compute_distance_meters(point, other_point) > MAX_INTERSECTION_GAP_METERS:
         return None
-    return point._replace(number=NO_HOUSE_NUMBER, suffix="")
+    return find_center([point, other_point], postcodes=frozenset())
 
 
 def find_neighbors(

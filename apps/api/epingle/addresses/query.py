@@ -103,8 +103,14 @@ def split_segment(segment: str) -> list[list[str]]:
     words = segment.split()
     groups = [words[:1]]
     for index, (previous_word, word) in enumerate(pairwise(words), start=1):
-        ends_name = index == len(words) - 1 and groups[-1][0] in STREET_TYPES
-        if word in STREET_TYPES and previous_word not in NAME_PREFIX_WORDS and not ends_name:
+        follows_prefix = previous_word in NAME_PREFIX_WORDS
+        is_last = index == len(words) - 1
+        if groups[-1][0] in STREET_TYPES:
+            is_inside_name = follows_prefix or is_last
+        else:
+            # "angle de la rue Charlot" names a street; "île de la Cité" does not.
+            is_inside_name = follows_prefix and is_last
+        if word in STREET_TYPES and not is_inside_name:
             groups.append([])
         groups[-1].append(word)
     return groups

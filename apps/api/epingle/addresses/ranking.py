@@ -18,6 +18,7 @@ from epingle.addresses.vocabulary import (
     STREET_TYPES,
     Words,
     find_town_keyword,
+    remove_stop_words,
     split_at_metro,
     split_street_type,
     split_words,
@@ -29,6 +30,7 @@ STREET_TYPE_BONUS = 0.5
 POSTCODE_BONUS = 0.45
 PARIS_BONUS = 0.25
 VENUE_NAME_BONUS = 0.2
+LEADING_WORD_BONUS = 0.2
 HOUSE_NUMBER_BONUS = 0.15
 STATION_NAME_BONUS = 0.1
 FALLBACK_STATION_WEIGHT = 0.05
@@ -110,8 +112,11 @@ def score_street(query: AddressQuery, entry: AddressEntry, phrase: StreetPhrase)
     score = score_name(query, entry, phrase.words, name_words, optional_words=type_words)
     if score is None:
         return None
+    # In "rue Charlot, Carreau du Temple", the word next to the street type names the street.
+    leading_words = remove_stop_words(phrase.words)[:1] if query.is_full_address else ()
     return (
         score
+        + LEADING_WORD_BONUS * match_name(leading_words, name_words).similarity
         + STREET_TYPE_BONUS * match_name(typed_type_words, type_words).similarity
         + HOUSE_NUMBER_BONUS * (0 < query.number <= entry.max_house_number)
         + STREET_LENGTH_WEIGHT * math.log1p(entry.max_house_number)

@@ -191,4 +191,16 @@ async def test_search_locates_corner_of_two_streets(context, tmp_path):
 
     results = await search_addresses(context, "angle rue des Plumassiers et rue des Brodeuses")
 
-    assert (results[0].address, results[0].lat) == ("Rue des Plumassiers", 48.87)
+    assert (results[0].address, results[0].lat) == ("Rue des Plumassiers", 48.87005)
+
+
+async def test_search_finds_street_after_an_article(context):
+    results = await search_addresses(context, "au bout de la rue Charlot")
+
+    assert results[0].address == "Rue Charlot"
+
+
+async def test_search_prefers_the_name_next_to_the_street_type(context):
+    results = await search_addresses(context, "5 rue Charlot, quartier du Temple 75003")
+
+    assert results[0].address == "5 rue Charlot"
