@@ -49,7 +49,7 @@ test("check 2: an address in Lyon blocks Save with a Paris only message", async 
   await editor.startEvent("Silk Week");
 
   await app.fillField("Address", "12 rue de la République, 69002 Lyon");
-  await editor.submitForm("Save draft", "Still to complete: Address");
+  await editor.submitForm("Save draft", "Missing or incorrect: Address");
 
   await expect(app.getText(/^Paris only/)).toBeInViewport();
   expect(await editor.listEvents()).toEqual([]);
@@ -87,7 +87,7 @@ test("Publish names what is missing, and the draft can still be saved", async ({
   await editor.startEvent("Serre 27");
   await app.fillField("Description in French", "Tout en bas du formulaire");
 
-  await editor.submitForm("Publish", "Still to complete: Poster, Address, Hours");
+  await editor.submitForm("Publish", "Missing or incorrect: Poster, Address, Hours");
   await expect(app.getText("Add a poster.")).toBeInViewport();
   await editor.submitForm("Save draft", "Draft saved");
 
@@ -172,6 +172,23 @@ test("editing one session keeps every session's id and the others' exact instant
   expect((await editor.listEvents())[0].sessions).toEqual([
     event.sessions[0],
     { ...event.sessions[1], end: "2027-03-03T19:00:00Z" },
+  ]);
+});
+
+test("a new address replaces the postcode and the coordinates", async ({
+  page,
+  app,
+  api,
+  editor,
+}) => {
+  await page.goto(`/editor/events/${(await api.publishEvent("Kiosk")).id}`);
+
+  await app.fillField("Address", "30 av. Montaigne");
+  await app.pressButton(/^30 avenue Montaigne/i);
+  await editor.submitForm("Save", "Changes saved");
+
+  expect(await editor.listEvents()).toMatchObject([
+    { postcode: "75008", lng: expect.closeTo(2.306) },
   ]);
 });
 

@@ -57,9 +57,11 @@ export function ImageField({
                 alt=""
                 style={[StyleSheet.absoluteFill, variant === "logo" && styles.logoImage]}
               />
-              <View style={styles.editBadge}>
-                <Icon name="pencil" size={13} />
-              </View>
+              {variant === "poster" && (
+                <View style={styles.editBadge}>
+                  <Icon name="pencil" size={13} />
+                </View>
+              )}
             </>
           ) : (
             <AppText variant="captionStrong" color={colors.textSecondary} numberOfLines={1}>

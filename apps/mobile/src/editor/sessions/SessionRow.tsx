@@ -106,13 +106,7 @@ const styles = StyleSheet.create({
     alignItems: "center",
     columnGap: spacing.xs,
   },
-  part: {
-    minWidth: MIN_TOUCH_SIZE,
-    minHeight: MIN_TOUCH_SIZE,
-    flexDirection: "row",
-    alignItems: "center",
-    gap: 6,
-  },
+  part: { minWidth: MIN_TOUCH_SIZE, minHeight: MIN_TOUCH_SIZE, justifyContent: "center" },
   note: {
     alignItems: "flex-end",
     marginTop: -spacing.md,
@@ -120,5 +114,5 @@ const styles = StyleSheet.create({
     pointerEvents: "none",
   },
   date: { flexGrow: 1 },
-  time: { justifyContent: "center" },
+  time: { alignItems: "center" },
 });

@@ -4,7 +4,7 @@ export const en = {
   openProfile: "Go to Profile",
   optional: "Optional",
   offline: "You’re offline. Your changes stay on this phone until you can send them.",
-  invalidFields: "Still to complete: {{fields}}",
+  invalidFields: "Missing or incorrect: {{fields}}",
   fields: {
     posterUrl: "Poster",
     title: {
@@ -90,7 +90,7 @@ export const fr: typeof en = {
   openProfile: "Ouvrir le profil",
   optional: "Facultatif",
   offline: "Vous êtes hors ligne. Votre saisie reste sur ce téléphone en attendant.",
-  invalidFields: "À compléter\u00a0: {{fields}}",
+  invalidFields: "À compléter ou corriger\u00a0: {{fields}}",
   fields: {
     posterUrl: "Affiche",
     title: {
