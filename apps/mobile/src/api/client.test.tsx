@@ -1,3 +1,4 @@
+import { onlineManager } from "@tanstack/react-query";
 import { apiMock } from "@test/apiMock";
 import { i18n } from "@/i18n/i18n";
 import { apiClient, setCredentials } from "./client";
@@ -25,6 +26,15 @@ test("a request carries the bearer token and the app's language", async () => {
     Authorization: "Bearer token-1",
     "Accept-Language": "fr",
   });
+});
+
+test("a successful response ends the offline state", async () => {
+  onlineManager.setOnline(false);
+  apiMock.onPost("/auth/verify").reply(200);
+
+  await apiClient.post("/auth/verify");
+
+  expect(onlineManager.isOnline()).toBe(true);
 });
 
 test("a 401 ends the session", async () => {

@@ -1,4 +1,5 @@
-import axios, { isAxiosError } from "axios";
+import { onlineManager } from "@tanstack/react-query";
+import axios, { type AxiosResponse, isAxiosError } from "axios";
 import { getCurrentLanguage } from "@/i18n/useI18n";
 import { checkConnectivity } from "./connectivity";
 import type { components } from "./schema";
@@ -37,7 +38,13 @@ apiClient.interceptors.request.use((config) => {
   return config;
 });
 
-apiClient.interceptors.response.use(undefined, (error: unknown) => {
+function handleResponse(response: AxiosResponse): AxiosResponse {
+  // The last reachability check may be out of date, such as just after a return from the mail app.
+  onlineManager.setOnline(true);
+  return response;
+}
+
+function handleRequestError(error: unknown): never {
   if (!isAxiosError(error)) throw error;
   if (!error.response) checkConnectivity();
   // A late 401 for an earlier session's token must not end the current session.
@@ -47,4 +54,6 @@ apiClient.interceptors.response.use(undefined, (error: unknown) => {
   // React Query stores errors in query state, which is persisted outside the secure store.
   error.config?.headers.delete("Authorization");
   throw error;
-});
+}
+
+apiClient.interceptors.response.use(handleResponse, handleRequestError);
