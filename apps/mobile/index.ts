@@ -1,4 +1,4 @@
-import { setAccessToken } from "@rnmapbox/maps";
+import { setAccessToken, setTelemetryEnabled } from "@rnmapbox/maps";
 import Constants from "expo-constants";
 import { createCrashlyticsReporter } from "@/adapters/createCrashlyticsReporter";
 import { createSocketNotifier } from "@/adapters/createSocketNotifier";
@@ -15,7 +15,8 @@ if (!apiUrl || !mapboxAccessToken) {
   throw new Error("API_URL and MAPBOX_ACCESS_TOKEN must be set when the app is built");
 }
 
-void setAccessToken(mapboxAccessToken);
+// Mapbox's telemetry would send the user's position to Mapbox.
+void setAccessToken(mapboxAccessToken).then(() => setTelemetryEnabled(false));
 
 registerApp({
   apiUrl,
