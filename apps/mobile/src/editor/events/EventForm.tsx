@@ -43,8 +43,7 @@ export function EventForm({ title, path, initialValues, event }: Props): ReactEl
     setVersion,
   }: Submission<EventValues>): Promise<void> {
     const savedEvent = await saveRecord("events", version, toEventContent(values));
-    // A new event keeps its null `updatedAt`, so a retry never conflicts with its own publication.
-    if (version.updatedAt !== null) setVersion(savedEvent);
+    setVersion(savedEvent);
     if (action === "publish") {
       await publishEvent(version.id);
       showToast({ severity: "success", message: t("editorEvents.published") });
