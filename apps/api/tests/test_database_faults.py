@@ -5,7 +5,7 @@ import psycopg
 import pytest
 from sqlalchemy.exc import IntegrityError
 
-from epingle.jobs import run_job_exclusively
+from epingle.job_lock import run_job_exclusively
 from tests.factories import create_user
 
 

@@ -6,7 +6,7 @@ from fastapi import APIRouter, BackgroundTasks, Depends, Path
 from epingle.auth.dependencies import CurrentUser, require_editor
 from epingle.brands.service import get_brand
 from epingle.context import Context, DbSession
-from epingle.jobs import run_job_exclusively
+from epingle.job_lock import run_job_exclusively
 from epingle.optins.brand_messages import count_recipients, create_brand_message, list_messages
 from epingle.optins.delivery import deliver_brand_updates
 from epingle.optins.models import BrandMessage

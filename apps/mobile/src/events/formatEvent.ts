@@ -1,5 +1,5 @@
+import { formatPriceEur } from "@/i18n/price";
 import type { Translator } from "@/i18n/useI18n";
-import { formatPriceEur } from "@/text/price";
 import { capitalizeText, formatDate, formatTime, formatTimeRange } from "@/time/format";
 import { addCalendarDays, getParisDate, type IsoDate, MINUTE_MS } from "@/time/parisTime";
 import { type EventSession, type FashionEvent, isSessionOngoing } from "./event";

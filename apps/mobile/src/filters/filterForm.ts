@@ -1,4 +1,4 @@
-import { parsePriceEur } from "@/text/price";
+import { parsePriceEur } from "@/i18n/price";
 import type { Filters } from "./filters";
 
 export type PriceInput = { mode: "any" | "free" | "maximum"; text: string };

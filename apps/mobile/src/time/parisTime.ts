@@ -1,6 +1,6 @@
 import { formatInTimeZone, getTimezoneOffset } from "date-fns-tz";
 
-export const PARIS_TIME_ZONE = "Europe/Paris";
+const PARIS_TIME_ZONE = "Europe/Paris";
 export const MINUTE_MS = 60_000;
 export const HOUR_MS = 60 * MINUTE_MS;
 export const DAY_MS = 24 * HOUR_MS;

@@ -1,8 +1,8 @@
 import type { Schemas } from "@/api/client";
 import type { Entry, EventType } from "@/events/event";
 import type { Language } from "@/i18n/language";
+import { formatPriceEur, parsePriceEur } from "@/i18n/price";
 import type { Translator } from "@/i18n/useI18n";
-import { formatPriceEur, parsePriceEur } from "@/text/price";
 import { formatDate } from "@/time/format";
 import { getParisDate } from "@/time/parisTime";
 import type { FieldErrors } from "../form/fields";

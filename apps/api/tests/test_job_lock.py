@@ -1,4 +1,4 @@
-from epingle.jobs import run_job_exclusively
+from epingle.job_lock import run_job_exclusively
 
 
 async def test_job_is_skipped_while_another_run_holds_its_lock(context):

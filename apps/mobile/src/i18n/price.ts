@@ -1,4 +1,4 @@
-import type { Language } from "@/i18n/language";
+import type { Language } from "./language";
 
 /** Returns the amount typed as `12,50`, `€12.50` or `1 200 EUR`, or null if it is ambiguous. */
 export function parsePriceEur(text: string): number | null {
