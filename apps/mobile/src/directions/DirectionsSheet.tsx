@@ -25,6 +25,7 @@ type Props = {
   previousEvent?: FashionEvent;
   /** The time for travel, which decides the route that starts selected. */
   availableMinutes?: number;
+  initialRouteKind?: RouteKind;
   onClose: () => void;
 };
 
@@ -41,7 +42,7 @@ export function DirectionsSheet(props: Props): ReactElement {
   const nowMs = useNowMs();
   const userPosition = useUserPosition();
   const positionRequest = usePositionRequest();
-  const [selectedKind, setSelectedKind] = useState<RouteKind>();
+  const [selectedKind, setSelectedKind] = useState(props.initialRouteKind);
   const origin = userPosition ?? previousEvent;
   const plan = useMemo(() => origin && planLeg(origin, event), [origin, event]);
   const originLabel =

@@ -7,6 +7,7 @@ import { SpringPressable } from "@/components/SpringPressable";
 import { getLocalizedText } from "@/events/event";
 import { Poster } from "@/events/Poster";
 import { type Translator, useI18n } from "@/i18n/useI18n";
+import { getPlannedRouteKind } from "@/itinerary/legs/buildLeg";
 import { formatDuration } from "@/itinerary/legs/formatTravel";
 import { useDay, useEntriesByDate } from "@/itinerary/plan/useDay";
 import { useUserPosition } from "@/map/userPosition";
@@ -91,6 +92,7 @@ export function NextStopCard(): ReactElement {
           event={openedStop.stop.event}
           previousEvent={openedStop.previousStop?.event}
           availableMinutes={openedStop.availableMinutes}
+          initialRouteKind={getPlannedRouteKind(openedStop.stop)}
           onClose={() => setOpenedStop(null)}
         />
       )}

@@ -1,5 +1,5 @@
 import type { Position } from "@/geo/position";
-import { selectRoute } from "@/itinerary/legs/buildLeg";
+import { getPlannedRouteKind, selectRoute } from "@/itinerary/legs/buildLeg";
 import type { DayEntry } from "@/itinerary/plan/dayEntries";
 import { planLeg, type Route } from "@/itinerary/planLeg";
 import { MINUTE_MS } from "@/time/parisTime";
@@ -28,7 +28,11 @@ export function findNextStop(
   const availableMinutes = (stop.arrivalMs - Math.max(nowMs, previousEndMs)) / MINUTE_MS;
   const origin = userPosition ?? previousStop?.event;
   if (!origin) return { stop, previousStop, availableMinutes, trip: null };
-  const route = selectRoute(planLeg(origin, stop.event), availableMinutes);
+  const route = selectRoute(
+    planLeg(origin, stop.event),
+    availableMinutes,
+    getPlannedRouteKind(stop),
+  );
   const departureMs = stop.arrivalMs - route.minutes * MINUTE_MS;
   return { stop, previousStop, availableMinutes, trip: { route, departureMs } };
 }

@@ -25,6 +25,12 @@ test("a leg names the stations and lines of its selected route", () => {
   });
 });
 
+test("a leg of a fitted plan takes the faster route although the standard one fits", () => {
+  const destination = { ...createDestination("17:00"), isFitted: true };
+
+  expect(buildLeg(ORIGIN, destination, {}).minutes).toBe(22);
+});
+
 test.each([
   ["the standard route when it fits exactly", "16:27", 27, true],
   ["the alternative when only it fits", "16:26", 22, true],

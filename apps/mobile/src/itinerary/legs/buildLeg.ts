@@ -66,6 +66,11 @@ export function selectRoute(
   return isOnlyAlternativeFeasible ? alternativeRoute : standardRoute;
 }
 
+/** A fitted plan is scheduled with each leg's quicker route, so that route starts selected. */
+export function getPlannedRouteKind(destination: DayEntry): RouteKind | undefined {
+  return destination.isFitted ? "alternativeRoute" : undefined;
+}
+
 export function buildLeg(
   origin: DayEntry,
   destination: DayEntry,
@@ -73,9 +78,9 @@ export function buildLeg(
 ): Leg {
   const id = `${origin.sessionId}-${destination.sessionId}`;
   const plan = planLeg(origin.event, destination.event);
-  const minutesUntilArrival = (destination.arrivalMs - origin.endMs) / MINUTE_MS;
-  const route = selectRoute(plan, minutesUntilArrival, selectedKindsByLegId[id]);
   const gapMinutes = Math.floor((destination.startMs - origin.endMs) / MINUTE_MS);
+  const selectedKind = selectedKindsByLegId[id] ?? getPlannedRouteKind(destination);
+  const route = selectRoute(plan, gapMinutes, selectedKind);
   const { mode, minutes, segments } = route;
   return {
     id,

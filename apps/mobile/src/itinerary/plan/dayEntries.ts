@@ -9,6 +9,8 @@ export type DayEntry = {
   arrivalMs: number;
   startMs: number;
   endMs: number;
+  /** True for a visit in a fitted plan. */
+  isFitted: boolean;
 };
 
 /** Dates and their entries are both in ascending order. */
@@ -31,6 +33,7 @@ export function groupEntriesByDate(events: FashionEvent[]): EntriesByDate {
       arrivalMs: startMs,
       startMs,
       endMs,
+      isFitted: false,
     })),
   );
   const entriesByDate = new Map<IsoDate, DayEntry[]>();

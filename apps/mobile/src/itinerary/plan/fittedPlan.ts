@@ -34,7 +34,8 @@ export function applyPlan(entries: DayEntry[], plan: FittedPlan): DayEntry[] {
     if (!isEntryActive(entry)) return [entry];
     const visit = plan.visits.find(({ sessionId }) => sessionId === entry.sessionId);
     if (!visit) return [];
-    return [{ ...entry, arrivalMs: visit.arrivalMs, startMs: visit.startMs, endMs: visit.endMs }];
+    const { arrivalMs, startMs, endMs } = visit;
+    return [{ ...entry, arrivalMs, startMs, endMs, isFitted: true }];
   });
   return fittedEntries.sort(compareEntries);
 }
