@@ -100,10 +100,10 @@ export function FakeMapView(props: MapViewProps): ReactElement {
           </div>
         </View>
       </GestureDetector>
-      {markers.map(({ id, position, element }) => {
+      {markers.map(({ id, position, element, isSelected }) => {
         const { x, y } = toScreenPoint(position);
         return (
-          <View key={id} style={[styles.marker, { left: x, top: y }]}>
+          <View key={id} style={[styles.marker, { left: x, top: y, zIndex: isSelected ? 1 : 0 }]}>
             {element}
           </View>
         );

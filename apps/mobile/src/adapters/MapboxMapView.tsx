@@ -113,8 +113,13 @@ export function MapboxMapView({
         <RouteLine key={line.id} line={line} />
       ))}
       {userPosition && <UserPositionDot position={userPosition} />}
-      {markers.map(({ id, position, element }) => (
-        <MarkerView key={id} coordinate={toCoordinates(position)} allowOverlap>
+      {markers.map(({ id, position, element, isSelected }) => (
+        <MarkerView
+          key={id}
+          coordinate={toCoordinates(position)}
+          isSelected={isSelected}
+          allowOverlap
+        >
           {element}
         </MarkerView>
       ))}

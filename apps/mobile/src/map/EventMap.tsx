@@ -69,17 +69,17 @@ export function EventMap({
     );
   }
 
-  const markers = clusters.map((cluster) => ({
-    id: cluster.id,
-    position: cluster.position,
-    element: (
+  const markers = clusters.map((cluster) => {
+    const isSelected = cluster.events.some((event) => selectedEventIds.includes(event.id));
+    const element = (
       <Pin
         events={cluster.events}
-        isSelected={cluster.events.some((event) => selectedEventIds.includes(event.id))}
+        isSelected={isSelected}
         onPress={() => handleClusterPress(cluster)}
       />
-    ),
-  }));
+    );
+    return { id: cluster.id, position: cluster.position, isSelected, element };
+  });
 
   return (
     <View

@@ -4,8 +4,13 @@ import type { Position } from "@/geo/position";
 /** `zoom` uses Mapbox's scale: the world is 512 × 2^zoom points wide. */
 export type MapCamera = { center: Position; zoom: number };
 
-/** `element` is centered on `position` and handles its own presses. */
-export type MapMarker = { id: string; position: Position; element: ReactElement };
+/** `element` is centered on `position` and handles its own presses. A selected one is on top. */
+export type MapMarker = {
+  id: string;
+  position: Position;
+  element: ReactElement;
+  isSelected?: boolean;
+};
 
 export type MapLine = { id: string; positions: Position[]; color: string; isDotted: boolean };
 
