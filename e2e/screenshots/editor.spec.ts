@@ -71,6 +71,7 @@ test("event form", async ({ page, app, editor, t, captureScreen }) => {
 test("poster upload and new brand", async ({ page, app, editor, t, captureScreen }) => {
   await page.goto("/editor/events/new");
   await editor.pickImage(HEIC_FILE, t("editor.image.poster.add"));
+  await expect(app.getText("HEIC")).toBeVisible();
   await captureScreen("editor-event-poster-refused");
   await app.failRequests("/editor/images");
   await editor.pickImage(POSTER_PATH, t("editor.image.poster.add"));

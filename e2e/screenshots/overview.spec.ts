@@ -1,7 +1,14 @@
 import { TOMORROW } from "../support/ApiDriver";
 import { test } from "../support/screenshotFixtures";
 
-const BOOKMARK_COUNTS_BY_TYPE = { show: 2, showroom: 1, popup: 1, sample_sale: 1, launch_party: 1 };
+const BOOKMARK_COUNTS_BY_TYPE = {
+  show: 2,
+  presentation: 2,
+  showroom: 2,
+  popup: 2,
+  sample_sale: 1,
+  launch_party: 1,
+};
 const TOAST_DURATION_MS = 3_000;
 
 test("a day of sample events, as the README shows it", async ({

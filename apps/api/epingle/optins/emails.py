@@ -24,7 +24,7 @@ DELETION_REQUEST_TITLE = UserMessage("Deletion request", "Demande de suppression
 DELETION_REQUEST_TEXT = UserMessage(
     "This person no longer wants to hear from {}. Please delete every detail that Épingle sent "
     "you about them, then this email.",
-    "Cette personne ne souhaite plus recevoir les actualités de {}. Merci de supprimer toutes les "
+    "Cette personne ne souhaite plus suivre {}. Merci de supprimer toutes les "
     "informations qu’Épingle vous a transmises à son sujet, puis cet e-mail.",
 )
 

@@ -23,7 +23,7 @@ PLACEHOLDER_AT_SENTENCE_START = re.compile(
 PLACEHOLDER_IN_SENTENCE = re.compile(rf",?{SPACES}{re.escape(PLACEHOLDER)}")
 
 LANGUAGE_NAME = UserMessage("English", "Français")
-STOP_LINK_LABEL = UserMessage("Stop updates from {}", "Ne plus recevoir les actualités de {}")
+STOP_LINK_LABEL = UserMessage("Stop updates from {}", "Ne plus suivre {}")
 CONSENT_TEXT = UserMessage(
     "I agree to share these details with {} and to receive these kinds of message. "
     "I can stop at any time in Profile, and they will be told to delete my details.",

@@ -43,7 +43,7 @@ export const fr: typeof en = {
   parisTime: "Heure de Paris",
   clearSearch: "Effacer la recherche",
   offline: "Hors ligne",
-  offlineSince: "Hors ligne · mise à jour\u00a0: {{time}}",
+  offlineSince: "Hors ligne · synchro {{time}}",
   offlineTitle: "Vous êtes hors ligne",
   offlineMessage: "Le chargement reprendra dès le retour de la connexion.",
   loadErrorTitle: "Chargement impossible",

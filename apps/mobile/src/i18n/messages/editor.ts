@@ -132,7 +132,7 @@ export const fr: typeof en = {
     restored: "Saisie en cours restaurée",
     resumeNamed: "Reprendre {{title}}",
     discard: "Effacer",
-    discardNamed: "Effacer les modifications de {{title}}",
+    discardNamed: "Effacer les modifications\u00a0: {{title}}",
     discardTitle: "Effacer vos modifications\u00a0?",
     discardMessage: "Tout ce que vous n’avez pas enregistré dans ce formulaire sera perdu.",
     confirmDiscard: "Tout effacer",

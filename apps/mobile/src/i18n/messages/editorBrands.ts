@@ -103,7 +103,7 @@ export const fr: typeof en = {
   },
   messages: {
     title: "Actualités",
-    openNamed: "Actualités de {{brand}}",
+    openNamed: "Actualités\u00a0: {{brand}}",
     write: "Rédiger une actualité",
     newMessage: "Nouvelle actualité",
     emptyTitle: "Aucune actualité envoyée",
