@@ -36,7 +36,7 @@ async def test_preview_uses_the_members_language(member_client, brand):
     preview = await get_preview(member_client, brand)
 
     assert preview["consentText"].startswith("J’accepte de partager ces informations avec Maison")
-    assert preview["firstMessage"]["stopLinkLabel"].startswith("Ne plus recevoir")
+    assert preview["firstMessage"]["stopLinkLabel"].startswith("Ne plus suivre")
 
 
 async def test_preview_omits_the_contact_email(member_client, brand):

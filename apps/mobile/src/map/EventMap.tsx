@@ -3,7 +3,7 @@ import { Keyboard, StyleSheet, useWindowDimensions, View } from "react-native";
 import { IconButton } from "@/components/IconButton";
 import type { FashionEvent } from "@/events/event";
 import { useI18n } from "@/i18n/useI18n";
-import type { MapViewProps } from "@/services/mapView";
+import type { MapMarker, MapViewProps } from "@/services/mapView";
 import { useServices } from "@/services/services";
 import { colors, spacing } from "@/theme/tokens";
 import { fitCamera, PARIS_CAMERA, type Size, STREET_ZOOM } from "./camera";
@@ -69,7 +69,7 @@ export function EventMap({
     );
   }
 
-  const markers = clusters.map((cluster) => {
+  function buildMarker(cluster: EventCluster): MapMarker {
     const isSelected = cluster.events.some((event) => selectedEventIds.includes(event.id));
     const element = (
       <Pin
@@ -79,7 +79,7 @@ export function EventMap({
       />
     );
     return { id: cluster.id, position: cluster.position, isSelected, element };
-  });
+  }
 
   return (
     <View
@@ -88,7 +88,7 @@ export function EventMap({
     >
       <MapView
         camera={targetCamera}
-        markers={markers}
+        markers={clusters.map(buildMarker)}
         userPosition={userPosition}
         bottomInset={insets.bottom}
         onPress={() => {
