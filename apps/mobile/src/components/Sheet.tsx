@@ -8,7 +8,7 @@ import {
   createContext,
   type ReactElement,
   type ReactNode,
-  useEffect,
+  useLayoutEffect,
   useRef,
   useState,
 } from "react";
@@ -63,11 +63,16 @@ export function Sheet({
   const [footerHeight, setFooterHeight] = useState(0);
   useBackHandler(onClose);
 
-  useEffect(() => {
+  useLayoutEffect(() => {
+    const modal = modalRef.current;
     Keyboard.dismiss();
-    modalRef.current?.present();
+    modal?.present();
     useOpenSheetCount.setState((count) => count + 1);
-    return () => useOpenSheetCount.setState((count) => count - 1);
+    return () => {
+      // Without this, a sheet unmounted before its opening animation starts would stay open.
+      modal?.dismiss();
+      useOpenSheetCount.setState((count) => count - 1);
+    };
   }, []);
 
   function handleDismiss(): void {

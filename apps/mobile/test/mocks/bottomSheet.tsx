@@ -3,7 +3,10 @@ import { ScrollView, TextInput, View } from "react-native";
 
 export function BottomSheetModal({ ref, children }) {
   const [isPresented, setIsPresented] = useState(false);
-  useImperativeHandle(ref, () => ({ present: () => setIsPresented(true) }));
+  useImperativeHandle(ref, () => ({
+    present: () => setIsPresented(true),
+    dismiss: () => setIsPresented(false),
+  }));
   return isPresented ? children : null;
 }
 

@@ -99,7 +99,7 @@ export function SessionRow({ session, isShow, onChange, onRemove }: Props): Reac
 
 const styles = StyleSheet.create({
   row: { flexDirection: "row", alignItems: "center", marginRight: -spacing.md, paddingVertical: 2 },
-  parts: { flex: 1, flexDirection: "row", flexWrap: "wrap" },
+  parts: { flex: 1, flexDirection: "row", flexWrap: "wrap", columnGap: spacing.xs },
   times: {
     flexDirection: "row",
     flexWrap: "wrap",
