@@ -25,6 +25,7 @@ from tests.factories import (
 
 EXAMPLES_PER_OPERATION = 10
 TIMEOUT_SECONDS = 60
+DELETE_DRAFT_LABEL = "DELETE /editor/events/{event_id}"
 CHECKS = [
     not_a_server_error,
     status_code_conformance,
@@ -33,10 +34,10 @@ CHECKS = [
 ]
 
 
-async def create_valid_values(context, client, mailer, headers, image_url):
+async def create_valid_values(context, client, mailer, headers, image_url, event_status):
     """Store one row of each kind, and return valid values by parameter or field name."""
     brand = await create_brand(context, updated_at=REFERENCE_TIME)
-    event = await create_event(context, brand=brand, updated_at=REFERENCE_TIME)
+    event = await create_event(context, brand=brand, status=event_status, updated_at=REFERENCE_TIME)
     values = {"brandId": str(brand.id)}
     preview = await client.get("/optins/preview", params=values, headers=headers)
     values["previewHash"] = preview.json()["previewHash"]
@@ -75,11 +76,6 @@ def check_operation(operation, base_url, headers_per_role, valid_values):
     """Validate the responses to generated requests, and return their status codes."""
     status_codes = set()
 
-    @settings(max_examples=EXAMPLES_PER_OPERATION, suppress_health_check=list(HealthCheck))
-    @given(
-        case=st.one_of([operation.as_strategy(generation_mode=mode) for mode in GenerationMode]),
-        generated_names=st.sets(st.sampled_from(sorted(valid_values)), max_size=2),
-    )
     def check_case(case, generated_names):
         apply_valid_values(
             case, {name: valid_values[name] for name in valid_values.keys() - generated_names}
@@ -90,7 +86,17 @@ def check_operation(operation, base_url, headers_per_role, valid_values):
             )
             status_codes.add(response.status_code)
 
-    check_case()
+    def run_examples(example_count, cases, generated_names):
+        options = settings(max_examples=example_count, suppress_health_check=list(HealthCheck))
+        options(given(cases, generated_names)(check_case))()
+
+    # The simplest request with only valid values runs first, before any other changes the rows.
+    run_examples(1, operation.as_strategy(), st.just(set()))
+    run_examples(
+        EXAMPLES_PER_OPERATION,
+        st.one_of([operation.as_strategy(generation_mode=mode) for mode in GenerationMode]),
+        st.sets(st.sampled_from(sorted(valid_values)), max_size=2),
+    )
     return status_codes
 
 
@@ -108,7 +114,10 @@ async def test_responses_match_the_schema_and_are_never_5xx(
         editor = await create_user(context, email="editor@example.com", role="editor")
         editor_headers = create_auth_headers(context, editor)
         headers_per_role = [{}, create_auth_headers(context, member), editor_headers]
-        valid_values = await create_valid_values(context, client, mailer, editor_headers, image_url)
+        event_status = "draft" if operation.label == DELETE_DRAFT_LABEL else "published"
+        valid_values = await create_valid_values(
+            context, client, mailer, editor_headers, image_url, event_status
+        )
         status_codes = await asyncio.to_thread(
             check_operation, operation, base_url, headers_per_role, valid_values
         )
