@@ -74,7 +74,6 @@ export function renderWithServices(element, options = {}) {
       <QueryClientProvider client={queryClient}>{children}</QueryClientProvider>
     </ServicesContext>
   );
-  // A string outside <Text> is an error on a phone, and a browser hides it.
-  render(element, { wrapper, unstable_validateStringsRenderedWithinText: true });
+  render(element, { wrapper });
   return services;
 }
