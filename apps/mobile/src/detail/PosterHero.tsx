@@ -24,14 +24,15 @@ export function PosterHero({ event }: { event: FashionEvent }): ReactElement {
   const [loadedAspectRatio, setLoadedAspectRatio] = useState<number | null>(null);
   const [isViewerOpen, setIsViewerOpen] = useState(false);
   const aspectRatio = loadedAspectRatio ?? POSTER_ASPECT_RATIO;
-  const width = Math.min(
-    window.width - SIDE_CONTROLS_WIDTH,
-    window.height * MAX_HEIGHT_RATIO * aspectRatio,
-  );
+  const maxPosterHeight = window.height * MAX_HEIGHT_RATIO;
+  const width = Math.min(window.width - SIDE_CONTROLS_WIDTH, maxPosterHeight * aspectRatio);
+  const paddingTop = insets.top + spacing.lg;
+  // The height is independent of the image, so the content below does not move when it loads.
+  const height = paddingTop + maxPosterHeight + styles.hero.paddingBottom;
   const imageUrl = resolveApiUrl(event.posterUrl);
 
   return (
-    <View style={[styles.hero, { paddingTop: insets.top + spacing.lg }]}>
+    <View style={[styles.hero, { paddingTop, height }]}>
       <Image
         source={resolveApiUrl(event.posterThumbnailUrl)}
         blurRadius={40}
@@ -64,7 +65,12 @@ export function PosterHero({ event }: { event: FashionEvent }): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  hero: { alignItems: "center", overflow: "hidden", paddingBottom: spacing.xl },
+  hero: {
+    alignItems: "center",
+    justifyContent: "center",
+    overflow: "hidden",
+    paddingBottom: spacing.xl,
+  },
   backdrop: { position: "absolute", inset: -60 },
   poster: { overflow: "hidden", borderRadius: radius.md, boxShadow: floatingShadow },
   hidden: { opacity: 0 },
