@@ -2,7 +2,6 @@ import { LinearGradient } from "expo-linear-gradient";
 import type { ReactElement } from "react";
 import { ScrollView, StyleSheet, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
-import { resolveApiUrl } from "@/api/client";
 import { getErrorStatus } from "@/api/errors";
 import { BackButton, navigateBack } from "@/components/BackButton";
 import { Button } from "@/components/Button";
@@ -12,6 +11,7 @@ import { Screen } from "@/components/Screen";
 import { SkeletonBlock, SkeletonGroup } from "@/components/Skeleton";
 import { StatusView } from "@/components/StatusView";
 import { getLocalizedText } from "@/events/event";
+import { getEventShareUrl } from "@/events/navigation";
 import { useI18n } from "@/i18n/useI18n";
 import { useServices } from "@/services/services";
 import { layout } from "@/theme/layout";
@@ -68,7 +68,7 @@ export function EventDetailScreen({ eventId }: { eventId: string }): ReactElemen
             onPress={() =>
               shareSheet.shareLink({
                 title: getLocalizedText(event.title, language),
-                url: resolveApiUrl(`/share/${event.id}`),
+                url: getEventShareUrl(event.id),
               })
             }
           />

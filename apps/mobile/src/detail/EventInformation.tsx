@@ -7,7 +7,7 @@ import { Chip, ChipGroup } from "@/components/Chip";
 import { Icon } from "@/components/Icon";
 import { InlineAlert } from "@/components/InlineAlert";
 import { EventTypeLabel } from "@/events/EventTypeLabel";
-import { type FashionEvent, getLocalizedText, isSessionOngoing } from "@/events/event";
+import { type FashionEvent, getLocalizedText, isEventOngoing } from "@/events/event";
 import { formatAddress, formatEntry } from "@/events/formatEvent";
 import { CATEGORIES, PERKS } from "@/i18n/suggestedValues";
 import { useI18n } from "@/i18n/useI18n";
@@ -35,7 +35,6 @@ export function EventInformation({ event }: { event: FashionEvent }): ReactEleme
   const description = getLocalizedText(event.description, language);
   const category = CATEGORIES.formatValue(event.category, language);
   const isCancelled = event.status === "cancelled";
-  const isOngoing = event.sessions.some((session) => isSessionOngoing(session, nowMs));
   const hasEnded = event.sessions.every((session) => session.endMs <= nowMs);
 
   return (
@@ -43,7 +42,7 @@ export function EventInformation({ event }: { event: FashionEvent }): ReactEleme
       <View style={styles.heading}>
         <View style={styles.labels}>
           <EventTypeLabel eventType={event.type} />
-          {isOngoing && !isCancelled && (
+          {isEventOngoing(event, nowMs) && (
             <View style={styles.ongoingLabel}>
               <Icon name="ellipse" size={9} color={colors.ongoing} />
               <AppText variant="captionStrong" color={colors.ongoing}>

@@ -1,10 +1,10 @@
 import { type UseMutationResult, useMutation } from "@tanstack/react-query";
 import type { ReactElement } from "react";
-import { resolveApiUrl } from "@/api/client";
 import { Chip, ChipGroup } from "@/components/Chip";
 import { IconButton } from "@/components/IconButton";
 import { showToast } from "@/components/toast";
 import type { FashionEvent } from "@/events/event";
+import { getEventShareUrl } from "@/events/navigation";
 import { useI18n } from "@/i18n/useI18n";
 import { useServices } from "@/services/services";
 import { colors } from "@/theme/tokens";
@@ -25,7 +25,7 @@ function useCalendarExport(
         content: buildCalendarFile(sessions, {
           language,
           nowMs: Date.now(),
-          getEventUrl: (eventId) => resolveApiUrl(`/share/${eventId}`),
+          getEventUrl: getEventShareUrl,
         }),
       }),
     onError: () => showToast({ severity: "error", message: t("calendar.exportFailed") }),

@@ -3,7 +3,7 @@ import { StyleSheet, View } from "react-native";
 import { AppText } from "@/components/AppText";
 import { Icon } from "@/components/Icon";
 import { SpringPressable } from "@/components/SpringPressable";
-import { type FashionEvent, getLocalizedText, isSessionOngoing } from "@/events/event";
+import { type FashionEvent, getLocalizedText, isEventOngoing } from "@/events/event";
 import { EVENT_TYPE_ICONS } from "@/events/eventTypes";
 import { useI18n } from "@/i18n/useI18n";
 import { colors, eventTypeColors, MIN_TOUCH_SIZE, radius } from "@/theme/tokens";
@@ -16,9 +16,7 @@ type Props = { events: FashionEvent[]; isSelected: boolean; onPress: () => void 
 export function Pin({ events, isSelected, onPress }: Props): ReactElement {
   const { t, language } = useI18n();
   const nowMs = useNowMs();
-  const isOngoing = events.some(({ sessions }) =>
-    sessions.some((session) => isSessionOngoing(session, nowMs)),
-  );
+  const isOngoing = events.some((member) => isEventOngoing(member, nowMs));
   const event = events.length === 1 ? events[0] : undefined;
   const color = event ? eventTypeColors[event.type] : colors.ongoing;
   const label = event

@@ -1,5 +1,5 @@
 import type { Schemas } from "@/api/client";
-import type { Entry, EventType } from "@/events/event";
+import { type Entry, type EventType, parseSession } from "@/events/event";
 import type { Language } from "@/i18n/language";
 import { formatPriceEur, parsePriceEur } from "@/i18n/price";
 import type { Translator } from "@/i18n/useI18n";
@@ -61,11 +61,7 @@ export function toEventValues(event: EditorEvent, language: Language): EventValu
     address: event.address,
     postcode: event.postcode ?? "",
     pin: lat === null || lng === null ? null : { lat, lng, isApproximate: false },
-    sessions: event.sessions.map(({ id, start, end }) => ({
-      id,
-      startMs: Date.parse(start),
-      endMs: Date.parse(end),
-    })),
+    sessions: event.sessions.map(parseSession),
     entry: event.entry,
     priceMin: event.priceMin === 0 ? "" : formatPriceEur(event.priceMin, language),
     priceMax: event.priceMax === null ? "" : formatPriceEur(event.priceMax, language),
