@@ -1,9 +1,14 @@
 import { createEntry, GRAND_PALAIS, PLACE_DES_VOSGES } from "@test/entryFactory";
-import { createEvent, createSession } from "@test/eventFactory";
+import { createEvent, createSession, TODAY } from "@test/eventFactory";
 import { renderWithServices } from "@test/renderWithServices";
 import { fireEvent, screen, userEvent, waitFor } from "@testing-library/react-native";
 import { openURL } from "expo-linking";
 import { Platform } from "react-native";
+import { groupEntriesByDate } from "@/itinerary/plan/dayEntries";
+import { buildDaySessions, createPlan } from "@/itinerary/plan/fittedPlan";
+import { savePlan } from "@/itinerary/plan/planStore";
+import { parseParisDateTime } from "@/time/parisTime";
+import { useNowMs } from "@/time/useNowMs";
 import { CalendarScreen } from "./CalendarScreen";
 
 jest.mock("expo-linking", () => ({ openURL: jest.fn(async () => true) }));
@@ -108,4 +113,26 @@ test("the next stop's directions open the platform's maps app", async () => {
       android: "geo:48.8556,2.3655?q=48.8556,2.3655",
     }),
   );
+});
+
+describe("at 00:30, during a party that started the day before", () => {
+  const nextDate = "2027-03-03";
+  const party = createShow("Serre", "22:00", "04:00", { type: "launch_party" });
+
+  beforeEach(() => useNowMs.setState(parseParisDateTime(nextDate, "00:30")));
+
+  test("the next stop is the morning's show", async () => {
+    renderCalendar(party, createShow("Vella", "09:00", "09:30", { date: nextDate }));
+
+    expect(await screen.findByRole("button", { name: /^Next stop · 09:00, Vella/ })).toBeVisible();
+  });
+
+  test("the next stop is a later visit of the previous day's plan", async () => {
+    const sessions = buildDaySessions(groupEntriesByDate([party]).get(TODAY));
+    savePlan(TODAY, createPlan(sessions, parseParisDateTime(nextDate, "01:00")));
+
+    renderCalendar(party);
+
+    expect(await screen.findByRole("button", { name: /^Next stop · 01:00, Serre/ })).toBeVisible();
+  });
 });

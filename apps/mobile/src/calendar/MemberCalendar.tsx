@@ -31,7 +31,10 @@ export function MemberCalendar(): ReactElement {
   const entriesByDate = useEntriesByDate();
   const [selectedDate, setSelectedDate] = useState<IsoDate>();
   const [adjustedDate, setAdjustedDate] = useState<IsoDate>();
-  const date = selectedDate ?? findDefaultDate(entriesByDate, nowMs);
+  const defaultDate = findDefaultDate(entriesByDate, nowMs);
+  const date = selectedDate ?? defaultDate;
+  // `defaultDate` precedes `today` only while one of its sessions runs past midnight.
+  const isCurrentDay = date === today || (date === defaultDate && date < today);
   const day = useDay(entriesByDate, date);
   const { plan, entries } = day;
 
@@ -76,7 +79,7 @@ export function MemberCalendar(): ReactElement {
       )}
       {day.publishedEntries.length > 0 && (
         <View style={styles.actions}>
-          {date === today && <NextStopCard />}
+          {isCurrentDay && <NextStopCard />}
           <ButtonRow>
             {plan ? (
               <Button
